@@ -1,0 +1,5 @@
+export interface Lifecycle {
+  isInForeground(): boolean;
+  /** Returns the function that unsubscribes. */
+  onChange(listener: (inForeground: boolean) => void): () => void;
+}

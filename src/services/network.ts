@@ -1,0 +1,4 @@
+export interface Network {
+  /** Asks the system only: it makes no request. */
+  isOffline(): Promise<boolean>;
+}

@@ -1,0 +1,3 @@
+export interface ScreenLock {
+  keepAwake(awake: boolean): void;
+}
