@@ -1,1 +1,21 @@
-export default {};
+export default {
+  session: 'Session',
+  date: 'Date',
+  type: 'Type',
+  event: 'Event',
+  pool: 'Pool',
+  poolLengthM: 'Pool length (m)',
+  repeat: 'Repeat',
+  lane: 'Lane',
+  distanceM: 'Distance (m)',
+  place: 'Place',
+  split: 'Split',
+  splitDistanceM: 'Split distance (m)',
+  relaySwimmer: 'Relay swimmer',
+  lapS: 'Lap (s)',
+  cumulativeS: 'Cumulative (s)',
+  totalS: 'Total (s)',
+  approximate: 'Approximate',
+  yes: 'Yes',
+  no: 'No',
+};

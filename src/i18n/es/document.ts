@@ -1,1 +1,21 @@
-export default {};
+export default {
+  session: 'Sesión',
+  date: 'Fecha',
+  type: 'Tipo',
+  event: 'Prueba',
+  pool: 'Piscina',
+  poolLengthM: 'Longitud de la piscina (m)',
+  repeat: 'Repetición',
+  lane: 'Carril',
+  distanceM: 'Distancia (m)',
+  place: 'Puesto',
+  split: 'Parcial',
+  splitDistanceM: 'Distancia del parcial (m)',
+  relaySwimmer: 'Relevista',
+  lapS: 'Tiempo parcial (s)',
+  cumulativeS: 'Acumulado (s)',
+  totalS: 'Total (s)',
+  approximate: 'Aproximado',
+  yes: 'Sí',
+  no: 'No',
+};

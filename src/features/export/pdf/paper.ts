@@ -1,0 +1,12 @@
+import type {PdfRequest} from 'services/documents';
+
+export type Paper = PdfRequest['paper'];
+
+// Whole points, because Android drops the fraction.
+const A4: Paper = {widthPt: 595, heightPt: 842};
+const LETTER: Paper = {widthPt: 612, heightPt: 792};
+
+const LETTER_COUNTRIES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
+
+export const paperFor = (country: string) =>
+  LETTER_COUNTRIES.includes(country) ? LETTER : A4;
