@@ -1,17 +1,49 @@
 import escape from 'lodash/escape';
 
-import {headlineOf, type ExportSource} from 'features/export/source';
-import type {fonts} from 'theme/tokens';
+import {BRAND_NAME} from 'assets/logo';
+import {isSet} from 'domain/sets';
+import type {ExportSource} from 'features/export/source';
+import type {PdfRequest} from 'services/documents';
 
+import {intro} from './intro';
+import {pageFrame} from './pageFrame';
+import {paginate} from './paginate';
 import {paperFor} from './paper';
+import {results} from './results';
+import {setSplits} from './setSplits';
+import {setTable} from './setTable';
+import {sheetOf} from './sheet';
+import {styles, type FontData} from './styles';
 
+/** Android's renderer would run scripts and fetch addresses. */
+const CONTENT_POLICY =
+  "default-src 'none'; style-src 'unsafe-inline'; font-src data:";
+
+/** A session as self-contained HTML, already cut into pages of `paper`. */
 export function sessionPdf(
   source: ExportSource,
-  fontData: Record<keyof typeof fonts, string>,
-) {
-  const face = `@font-face{font-family:Nunito;src:url(data:font/ttf;base64,${fontData.black})}`;
-  return {
-    html: `<!doctype html><style>${face}</style><h1 style="font-family:Nunito">${escape(headlineOf(source))}</h1>`,
-    paper: paperFor(source.translator.locale.country),
-  };
+  fontData: FontData,
+): Omit<PdfRequest, 'baseName'> {
+  const {language, country} = source.translator.locale;
+  const sheet = sheetOf(source);
+  const paper = paperFor(country);
+  const {room, surround} = pageFrame(sheet, paper);
+  const opening = intro(sheet);
+  const times = isSet(source.session)
+    ? [...setTable(sheet), ...setSplits(sheet, room)]
+    : results(sheet, room, opening);
+  const pages = surround(paginate([...opening, ...times], room));
+
+  const html = `<!doctype html>
+<html lang="${language}">
+<head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${CONTENT_POLICY}">
+<meta name="format-detection" content="telephone=no, date=no, address=no">
+<title>${escape(sheet.headline)} · ${BRAND_NAME}</title>
+<style>${styles(paper, fontData)}</style>
+</head>
+<body>${pages.map(page => page.html).join('')}</body>
+</html>`;
+  return {html, paper};
 }

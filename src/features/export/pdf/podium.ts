@@ -1,0 +1,65 @@
+import chunk from 'lodash/chunk';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+
+import {podiumOf, type PodiumStep, type RankedSwim} from 'domain/ranking';
+
+import {line, row, stack, type Box} from './boxes';
+import {entrantName, placeDisc, timeFrom} from './marks';
+import {blocksUnder, type Block} from './paginate';
+import {CONTENT_WIDTH_PT} from './paper';
+import type {Sheet} from './sheet';
+
+const STEP_HEIGHT_PT = {1: 45, 2: 36, 3: 28.5};
+const LEFT_TO_RIGHT = [2, 1, 3];
+const MOST_ABREAST = 3;
+const WIDEST_SPOT_PT = 156;
+const GUTTER_PT = 6;
+
+const abreast = ({swims}: PodiumStep) => Math.min(swims.length, MOST_ABREAST);
+
+/** Swimmers who tied stand side by side on one wider step. */
+function step(sheet: Sheet, shown: PodiumStep, spotPt: number): Box {
+  const {place, swims, timeMs} = shown;
+  const names = swims.map(swim =>
+    stack([entrantName(sheet, swim, spotPt - GUTTER_PT, 'time')], {
+      widthPt: spotPt,
+      belowPt: 3,
+    }),
+  );
+  const block = row(
+    [placeDisc(place, 18, 'time'), line(timeFrom(swims, timeMs), 'heading')],
+    {
+      className: 'step centred spaced',
+      heightPt: STEP_HEIGHT_PT[place],
+    },
+  );
+  return stack(
+    [
+      ...chunk(names, MOST_ABREAST).map(rank =>
+        row(rank, {className: 'centred bottom'}),
+      ),
+      block,
+    ],
+    {widthPt: spotPt * abreast(shown)},
+  );
+}
+
+/** Nothing when nobody has a place. */
+export function podium(sheet: Sheet, ranked: readonly RankedSwim[]): Block[] {
+  const steps = sortBy(podiumOf(ranked), ({place}) =>
+    LEFT_TO_RIGHT.indexOf(place),
+  );
+  if (steps.length === 0) {
+    return [];
+  }
+  const spotPt = Math.min(
+    WIDEST_SPOT_PT,
+    CONTENT_WIDTH_PT / sumBy(steps, abreast),
+  );
+  const box = row(
+    steps.map(shown => step(sheet, shown, spotPt)),
+    {className: 'centred bottom ruled-below', abovePt: 12},
+  );
+  return blocksUnder([], [box]);
+}

@@ -1,0 +1,140 @@
+import chunk from 'lodash/chunk';
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
+
+import type {Swim} from 'domain/session';
+import {setRowsOf, type SetRow} from 'domain/sets';
+import {isFinished, pacePer100Ms, totalMs} from 'domain/splits';
+
+import {line, paragraph, stack, type Box} from './boxes';
+import {sectionHeading} from './headings';
+import {
+  entrantName,
+  improvementText,
+  laneChip,
+  markedFastest,
+  timeFrom,
+} from './marks';
+import {blocksUnder, type Block} from './paginate';
+import type {Sheet} from './sheet';
+import {disciplineColumns, paceColumn, table, type Column} from './table';
+import {CELLS_WIDTH_PT, timeGrid} from './timeGrid';
+
+const REPEATS_PER_ROW = 10;
+const REPEATS_PER_BLOCK = 100;
+const TIME_WIDTH_PT = CELLS_WIDTH_PT / REPEATS_PER_ROW - 1;
+
+const lanesOf = (swims: readonly Swim[]) =>
+  uniq(swims.map(swim => swim.laneNumber));
+
+/** Each lane counts its own repeats, so a student who moved needs the lane too. */
+export function repeatLabeller({t}: Sheet, swims: readonly Swim[]) {
+  const changedLanes = lanesOf(swims).length > 1;
+  return ({repeat, laneNumber}: Swim) =>
+    changedLanes
+      ? `${repeat}·${t('document.shortLane', {lane: laneNumber})}`
+      : String(repeat);
+}
+
+type Series = ReturnType<typeof seriesOf>;
+
+function seriesOf(setRow: SetRow) {
+  const finished = setRow.swims.filter(isFinished);
+  return {
+    ...setRow,
+    swim: setRow.swims[0],
+    count: setRow.swims.length,
+    finished,
+    fastest: finished.filter(swim => totalMs(swim) === setRow.bestMs),
+  };
+}
+
+const averagePaceMs = ({finished: [swim], averageMs}: Series) =>
+  swim && averageMs !== null
+    ? pacePer100Ms({...swim, cumulativeMs: [averageMs]})
+    : null;
+
+const columns = (sheet: Sheet): Column<Series>[] => [
+  {
+    head: sheet.t('document.lane'),
+    widthPt: 28,
+    cell: ({swims}) => stack(lanesOf(swims).map(laneChip)),
+  },
+  {
+    head: sheet.t('swim.student'),
+    cell: ({swim}, widthPt) => entrantName(sheet, swim, widthPt),
+  },
+  ...disciplineColumns(sheet),
+  {
+    head: sheet.t('swim.best'),
+    widthPt: 66,
+    align: 'end',
+    cell: ({fastest, bestMs}, widthPt) =>
+      bestMs === null
+        ? null
+        : line(timeFrom(fastest, bestMs), 'time', 'ink', widthPt),
+  },
+  {
+    head: sheet.t('swim.average'),
+    widthPt: 66,
+    align: 'end',
+    cell: ({finished, averageMs}, widthPt) =>
+      averageMs === null
+        ? null
+        : line(timeFrom(finished, averageMs), 'time', 'deep', widthPt),
+  },
+  paceColumn(sheet, averagePaceMs),
+];
+
+function remark({improvements, t}: Sheet, swim: Swim): Box | false {
+  const improvementMs = improvements.get(swim.id);
+  return improvementMs
+    ? paragraph(
+        improvementText(t, improvementMs),
+        'sign',
+        'warm',
+        TIME_WIDTH_PT,
+      )
+    : !isFinished(swim) && line(t(`swim.${swim.status}`), 'sign');
+}
+
+function repeatGrid(sheet: Sheet, series: Series, swims: readonly Swim[]): Box {
+  const {fastest, finished} = series;
+  const labelOf = repeatLabeller(sheet, series.swims);
+  const cell = (swim: Swim) =>
+    compact([
+      fastest.length < finished.length && fastest.includes(swim)
+        ? markedFastest(line(labelOf(swim), 'sign', 'warm'))
+        : line(labelOf(swim), 'label', 'deep'),
+      line(
+        sheet.labels.finalTime(swim),
+        'figure',
+        isFinished(swim) ? 'ink' : 'muted',
+        TIME_WIDTH_PT,
+      ),
+      remark(sheet, swim),
+    ]);
+  return timeGrid({
+    cells: swims.map(cell),
+    cellsPerRow: REPEATS_PER_ROW,
+    align: 'end',
+    chartMs: swims.filter(isFinished).map(totalMs),
+  });
+}
+
+/** Students by repeats, with each one's best and average. */
+export function setTable(sheet: Sheet): Block[] {
+  const {session, t} = sheet;
+  const {columnHeads, leadRow} = table(columns(sheet));
+  const boxes = setRowsOf(session.swims)
+    .map(seriesOf)
+    .flatMap(series =>
+      chunk(series.swims, REPEATS_PER_BLOCK).map(swims =>
+        stack([leadRow(series), repeatGrid(sheet, series, swims)]),
+      ),
+    );
+  return blocksUnder(
+    [sectionHeading(t, {title: t('document.set'), columnHeads})],
+    boxes,
+  );
+}
