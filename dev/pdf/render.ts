@@ -16,7 +16,6 @@ export async function renderPdf(
     return await page.pdf({
       width: inches(paper.widthPt),
       height: inches(paper.heightPt),
-      tagged: true,
     });
   } finally {
     await page.close();

@@ -9,7 +9,11 @@ import {headlineOf, type ExportSource} from './source';
 /** Like `Lanetap-2027-01-07-morning-set`: ASCII, without an extension. */
 export function exportBaseName(source: ExportSource): string {
   const day = dayjs(source.session.startedAt).format('YYYY-MM-DD');
-  const slug = slugify(headlineOf(source), {
+  // Left alone these would vanish, turning "20×50" into "2050".
+  const words = headlineOf(source)
+    .replace(/×/g, 'x')
+    .replace(/[/:.,+_]/g, ' ');
+  const slug = slugify(words, {
     lower: true,
     strict: true,
     locale: source.translator.locale.language,

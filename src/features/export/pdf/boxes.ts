@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import escape from 'lodash/escape';
 import floor from 'lodash/floor';
-import sumBy from 'lodash/sumBy';
+import sum from 'lodash/sum';
 
 import {PRINT_TYPE} from 'theme/print';
 
@@ -11,6 +11,8 @@ import {breakLines, widestPt, type TypeStyle} from './lineBreaks';
 export interface Box {
   html: string;
   heightPt: number;
+  /** How much taller it may grow, on a page with room to spare. */
+  givePt?: number;
 }
 
 export type Tone = 'ink' | 'muted' | 'deep' | 'warm';
@@ -22,21 +24,30 @@ interface Frame {
   heightPt?: number;
   abovePt?: number;
   belowPt?: number;
+  givePt?: number;
 }
 
 type Children = readonly (Box | false | null)[];
 
+const tallest = (sizesPt: number[]) => Math.max(0, ...sizesPt);
+
 function framed(
   direction: 'stack' | 'row',
-  boxes: Box[],
-  contentPt: number,
+  children: Children,
   frame: Frame,
 ): Box {
+  const boxes = compact(children);
+  const combine = direction === 'stack' ? sum : tallest;
+  const contentPt = combine(boxes.map(box => box.heightPt));
+  const givePt =
+    combine(boxes.map(box => box.givePt ?? 0)) + (frame.givePt ?? 0);
   const {className = '', widthPt, abovePt = 0, belowPt = 0} = frame;
   const heightPt = abovePt + (frame.heightPt ?? contentPt) + belowPt;
   const style = compact([
-    `height:${heightPt}pt`,
-    widthPt && `width:${widthPt}pt`,
+    givePt > 0
+      ? `min-height:${heightPt}pt;max-height:${heightPt + givePt}pt;flex-grow:${givePt};align-self:stretch`
+      : `height:${heightPt}pt`,
+    widthPt && `width:${widthPt}pt;max-width:${widthPt}pt`,
     abovePt && `padding-top:${abovePt}pt`,
     belowPt && `padding-bottom:${belowPt}pt`,
   ]).join(';');
@@ -44,28 +55,18 @@ function framed(
   return {
     html: `<div class="${direction} ${className}" style="${style}">${content}</div>`,
     heightPt,
+    givePt,
   };
 }
 
-export function stack(children: Children, frame: Frame = {}): Box {
-  const boxes = compact(children);
-  return framed(
-    'stack',
-    boxes,
-    sumBy(boxes, box => box.heightPt),
-    frame,
-  );
-}
+export const stack = (children: Children, frame: Frame = {}) =>
+  framed('stack', children, frame);
 
-export function row(children: Children, frame: Frame = {}): Box {
-  const boxes = compact(children);
-  return framed(
-    'row',
-    boxes,
-    Math.max(0, ...boxes.map(box => box.heightPt)),
-    frame,
-  );
-}
+export const row = (children: Children, frame: Frame = {}) =>
+  framed('row', children, frame);
+
+export const space = (heightPt: number, givePt: number) =>
+  stack([], {heightPt, givePt});
 
 /** One line, set smaller if it might outgrow its width. All text is escaped here. */
 export function line(

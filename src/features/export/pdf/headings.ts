@@ -1,6 +1,6 @@
 import type {Translate} from 'i18n';
 
-import {line, row, stack, type Box} from './boxes';
+import {line, row, space, stack, type Box} from './boxes';
 import type {Heading} from './paginate';
 
 /** `draw` is given what to add to its title: nothing at first, then "(continued)". */
@@ -26,15 +26,17 @@ export const sectionHeading = (
   repeatedHeading(t, suffix =>
     stack(
       [
+        space(10.5, 9),
         row(
           [
             line(title + suffix, 'heading', 'deep'),
             line(hint, 'label', 'muted'),
           ],
-          {className: 'spread baseline', belowPt: 1.5},
+          {className: 'spread baseline'},
         ),
+        space(1.5, 1.5),
         columnHeads ?? null,
       ],
-      {className: 'underlined', abovePt: 10.5},
+      {className: 'underlined'},
     ),
   );

@@ -1,44 +1,61 @@
 import uniqBy from 'lodash/uniqBy';
-import without from 'lodash/without';
 
-import {line, paragraph, row, stack} from './boxes';
-import {breakLines} from './lineBreaks';
+import type {RaceEvent} from 'domain/session';
+
+import {line, paragraph, row, space, stack} from './boxes';
+import {repeatedHeading} from './headings';
+import {balancedWidthPt, breakLines, widestPt} from './lineBreaks';
 import {blocksUnder, type Block} from './paginate';
 import {CONTENT_WIDTH_PT} from './paper';
 import type {Sheet} from './sheet';
-import {repeatedHeading} from './headings';
 
 const GUTTER_PT = 6;
-const NOTES_WIDTH_PT = CONTENT_WIDTH_PT - 12;
 
-const fact = (label: string, widthPt: number, values: string[]) =>
+/** A long title is set smaller, in lines of about equal length. */
+function title({headline}: Sheet) {
+  const style =
+    widestPt(headline, 'title') > CONTENT_WIDTH_PT ? 'longTitle' : 'title';
+  return paragraph(
+    headline,
+    style,
+    'ink',
+    balancedWidthPt(headline, style, CONTENT_WIDTH_PT),
+  );
+}
+
+const caption = (text: string) =>
+  stack([line(text, 'small', 'deep')], {belowPt: 1.5});
+
+const fact = (label: string, widthPt: number, value: string) =>
   stack(
-    [
-      line(label, 'small', 'muted'),
-      ...values.map(value =>
-        paragraph(value, 'fact', 'ink', widthPt - GUTTER_PT),
-      ),
-    ],
+    [caption(label), paragraph(value, 'fact', 'ink', widthPt - GUTTER_PT)],
     {widthPt},
   );
 
-function facts({session, headline, labels, translator, t}: Sheet) {
+/** The event's name, unless the title has said it already. */
+const eventText = ({headline, labels}: Sheet, event: RaceEvent) =>
+  event.name && event.name !== headline ? event.name : labels.discipline(event);
+
+function facts(sheet: Sheet) {
+  const {session, labels, translator, t} = sheet;
   const {startedAt, pool, event, swims} = session;
   const extent = [
     t('swim.swims', {count: swims.length}),
     t('swim.lanes', {count: uniqBy(swims, 'laneNumber').length}),
   ].join(' · ');
-  const subject = event
-    ? [...without([event.name], headline, ''), labels.discipline(event)]
-    : [extent];
+
   return row(
     [
-      fact(t('document.date'), 150, [translator.formatLongDate(startedAt)]),
-      fact(t('document.start'), 66, [translator.formatTimeOfDay(startedAt)]),
-      fact(t('document.pool'), 160, [labels.pool(pool)]),
-      fact(t(event ? 'document.event' : 'document.timed'), 144, subject),
+      fact(t('document.date'), 150, translator.formatLongDate(startedAt)),
+      fact(t('document.start'), 66, translator.formatTimeOfDay(startedAt)),
+      fact(t('document.pool'), 160, labels.pool(pool)),
+      fact(
+        t(event ? 'document.event' : 'document.timed'),
+        144,
+        event ? eventText(sheet, event) : extent,
+      ),
     ],
-    {className: 'top', abovePt: 6},
+    {className: 'top'},
   );
 }
 
@@ -48,28 +65,27 @@ function notes({session, t}: Sheet): Block[] {
     return [];
   }
   const heading = repeatedHeading(t, suffix =>
-    stack([line(t('document.notes') + suffix, 'small', 'muted')], {
-      abovePt: 7.5,
-      belowPt: 1.5,
-    }),
+    stack([space(7.5, 3), caption(t('document.notes') + suffix)]),
   );
   // A run of empty lines counts as one, or it could fill a page with nothing.
   const lines = session.notes
     .trim()
     .replace(/\n\s*\n/g, '\n\n')
     .split('\n')
-    .flatMap(typed => breakLines(typed, 'note', NOTES_WIDTH_PT));
+    .flatMap(typed => breakLines(typed, 'note', CONTENT_WIDTH_PT));
   return blocksUnder(
     [heading],
-    lines.map(text => stack([line(text, 'note')], {className: 'quoted'})),
+    lines.map(text => line(text, 'note')),
   );
 }
 
 /** The title, when and where the session was swum, and the coach's notes. */
 export function intro(sheet: Sheet): Block[] {
-  const title = paragraph(sheet.headline, 'title', 'ink', CONTENT_WIDTH_PT);
   return [
-    ...blocksUnder([], [stack([title, facts(sheet)], {abovePt: 13.5})]),
+    ...blocksUnder(
+      [],
+      [stack([space(12, 6), title(sheet), space(6, 3), facts(sheet)])],
+    ),
     ...notes(sheet),
   ];
 }

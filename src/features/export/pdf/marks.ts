@@ -8,12 +8,16 @@ import {drawing, line, paragraph, row, stack, type Box} from './boxes';
 import type {TypeStyle} from './lineBreaks';
 import type {Sheet} from './sheet';
 
+export const FASTEST_MARK_PT = 7.5;
+
 /** A diamond, so that it stands out from a chart's dots without colour. */
 export const fastestShape = (x: number, y: number) =>
-  `<path d="M${x} ${y}m0-3l3 3-3 3-3-3z" fill="${PRINT_COLOURS.warm}"/>`;
+  `<path d="M${x} ${y}m0-2.5l2.5 2.5-2.5 2.5-2.5-2.5z" fill="${PRINT_COLOURS.warm}"/>`;
 
 export const markedFastest = (text: Box) =>
-  row([drawing(8, 6, fastestShape(3, 3)), text]);
+  row([drawing(FASTEST_MARK_PT, 5.25, fastestShape(2.5, 2.5)), text], {
+    className: 'baseline',
+  });
 
 export const laneChip = (laneNumber: number) =>
   stack([line(String(laneNumber), 'small', 'deep')], {
@@ -29,12 +33,10 @@ export const placeDisc = (place: number, sizePt: number, style: TypeStyle) =>
     heightPt: sizePt,
   });
 
-export const approximateMark = (swims: readonly Swim[]) =>
-  swims.some(swim => swim.approximate) ? APPROXIMATE_MARK : '';
-
 /** A time that stands for several swims is approximate if any of them is. */
 export const timeFrom = (swims: readonly Swim[], ms: number) =>
-  approximateMark(swims) + formatTime(ms);
+  (swims.some(swim => swim.approximate) ? APPROXIMATE_MARK : '') +
+  formatTime(ms);
 
 export const improvementText = (t: Translate, ms: number) =>
   `${t('document.personalBest')} −${formatShortTime(ms)}`;

@@ -10,6 +10,7 @@ import {fastestShape} from './marks';
 const {deep, paper, water} = PRINT_COLOURS;
 
 const LEAST_WIDTH_FOR_AXIS_PT = 80;
+const AXIS_WIDTH_PT = 27;
 const EDGE_PT = 3.5;
 const LEAST_DOT_PITCH_PT = 5;
 
@@ -58,11 +59,14 @@ export function paceChart(
   const ends = [Math.min(...timesMs), Math.max(...timesMs)].map(
     formatShortTime,
   );
-  const axisPt = Math.max(...ends.map(end => widestPt(end, 'label')));
+  const axisPt = Math.max(
+    AXIS_WIDTH_PT,
+    ...ends.map(end => widestPt(end, 'label')),
+  );
   return row([
     stack(
       ends.map(end => line(end, 'label', 'muted')),
-      {className: 'spread', widthPt: axisPt, heightPt},
+      {className: 'spread start', widthPt: axisPt, heightPt},
     ),
     plot(timesMs, widthPt - axisPt, heightPt),
   ]);

@@ -58,7 +58,7 @@ function folio({session, translator, t}: Sheet, page: number, pages: number) {
 export function pageFrame(sheet: Sheet, paper: Paper) {
   const firstHead = brandBand(sheet);
   const laterHead = runningHead(sheet);
-  const key = stack([legend(sheet)], {abovePt: 3});
+  const key = stack([legend(sheet)], {abovePt: 6});
   const aboveFootPt =
     paper.heightPt -
     BOTTOM_MARGIN_PT -

@@ -1,6 +1,8 @@
 import sumBy from 'lodash/sumBy';
 
-import type {Box} from './boxes';
+import {stack, type Box} from './boxes';
+
+const KEPT_TOGETHER_SHARE = 0.4;
 
 export interface Heading {
   opening: Box;
@@ -23,6 +25,13 @@ export const blocksUnder = (
   headings: readonly Heading[],
   boxes: readonly Box[],
 ): Block[] => boxes.map(box => ({box, headings}));
+
+/** Joins boxes into one, unless moving them all would leave too much of a page empty. */
+export const keptTogether = (boxes: Box[], room: PageRoom): Box[] =>
+  boxes.length > 0 &&
+  sumBy(boxes, 'heightPt') <= room.laterPt * KEPT_TOGETHER_SHARE
+    ? [stack(boxes)]
+    : boxes;
 
 /** Done here because iOS neither repeats headings nor avoids breaks. */
 export function paginate(blocks: readonly Block[], room: PageRoom): Box[][] {

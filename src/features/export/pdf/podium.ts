@@ -3,34 +3,51 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
 import {podiumOf, type PodiumStep, type RankedSwim} from 'domain/ranking';
+import type {Swim} from 'domain/session';
 
-import {line, row, stack, type Box} from './boxes';
+import {line, paragraph, row, space, stack, type Box} from './boxes';
 import {entrantName, placeDisc, timeFrom} from './marks';
 import {blocksUnder, type Block} from './paginate';
 import {CONTENT_WIDTH_PT} from './paper';
 import type {Sheet} from './sheet';
 
-const STEP_HEIGHT_PT = {1: 45, 2: 36, 3: 28.5};
+const STEP_HEIGHT_PT = {1: 48, 2: 37.5, 3: 28.5};
 const LEFT_TO_RIGHT = [2, 1, 3];
 const MOST_ABREAST = 3;
-const WIDEST_SPOT_PT = 156;
+const WIDEST_SPOT_PT = CONTENT_WIDTH_PT / 3;
+const TALLEST_TEAM_PT = 45;
 const GUTTER_PT = 6;
 
 const abreast = ({swims}: PodiumStep) => Math.min(swims.length, MOST_ABREAST);
+
+/** A relay's swimmers, two to a line. Long names are left to the table below. */
+function teamLines({labels}: Sheet, {team}: Swim, widthPt: number): Box[] {
+  const pairs = chunk(team.map(labels.student), 2).map(pair =>
+    pair.join(' · '),
+  );
+  const lines = pairs.map(pair => paragraph(pair, 'fine', 'muted', widthPt));
+  return sumBy(lines, 'heightPt') <= TALLEST_TEAM_PT ? lines : [];
+}
 
 /** Swimmers who tied stand side by side on one wider step. */
 function step(sheet: Sheet, shown: PodiumStep, spotPt: number): Box {
   const {place, swims, timeMs} = shown;
   const names = swims.map(swim =>
-    stack([entrantName(sheet, swim, spotPt - GUTTER_PT, 'time')], {
-      widthPt: spotPt,
-      belowPt: 3,
-    }),
+    stack(
+      [
+        entrantName(sheet, swim, spotPt - GUTTER_PT, 'time'),
+        ...teamLines(sheet, swim, spotPt - GUTTER_PT),
+      ],
+      {
+        widthPt: spotPt,
+        belowPt: 3,
+      },
+    ),
   );
   const block = row(
     [placeDisc(place, 18, 'time'), line(timeFrom(swims, timeMs), 'heading')],
     {
-      className: 'step centred spaced',
+      className: `step step-${place} centred spaced`,
       heightPt: STEP_HEIGHT_PT[place],
     },
   );
@@ -59,7 +76,7 @@ export function podium(sheet: Sheet, ranked: readonly RankedSwim[]): Block[] {
   );
   const box = row(
     steps.map(shown => step(sheet, shown, spotPt)),
-    {className: 'centred bottom ruled-below', abovePt: 12},
+    {className: 'centred bottom'},
   );
-  return blocksUnder([], [box]);
+  return blocksUnder([], [stack([space(12, 9), box])]);
 }

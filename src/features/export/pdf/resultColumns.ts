@@ -8,10 +8,10 @@ import {entrantName, improvementText, laneChip, placeDisc} from './marks';
 import type {Sheet} from './sheet';
 import {disciplineColumns, paceColumn, type Column} from './table';
 
-const BADGE_PADDING_PT = 10;
+const PILL_PADDING_PT = 10;
 
-const badge = (text: Box, className: string) =>
-  row([text], {className, heightPt: 12});
+const pill = (text: Box, kind = '') =>
+  row([text], {className: `pill ${kind}`, heightPt: 12});
 
 /** A new best was finished too, so it takes the place of "Finished". */
 function statusMark(
@@ -22,15 +22,12 @@ function statusMark(
   const improvementMs = improvements.get(swim.id);
   if (improvementMs) {
     const text = improvementText(t, improvementMs);
-    return badge(
-      line(text, 'mark', 'warm', widthPt - BADGE_PADDING_PT),
-      'badge best',
-    );
+    return pill(line(text, 'badge', 'warm', widthPt - PILL_PADDING_PT), 'best');
   }
   const text = t(`swim.${swim.status}`);
   return isFinished(swim)
     ? line(text, 'body', 'muted')
-    : badge(line(text, 'mark'), 'badge');
+    : pill(line(text, 'badge'));
 }
 
 /** In a competition all swam one style and distance, which the heading gives once. */
@@ -40,7 +37,8 @@ export function resultColumns(sheet: Sheet): Column<RankedSwim>[] {
     place: {
       head: t('document.place'),
       widthPt: 32,
-      cell: ({place}) => (place === null ? null : placeDisc(place, 12, 'mark')),
+      cell: ({place}) =>
+        place === null ? null : placeDisc(place, 13.5, 'place'),
     },
     lane: {
       head: t('document.lane'),

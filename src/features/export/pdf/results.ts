@@ -5,12 +5,18 @@ import type {MessageKey} from 'i18n';
 
 import {stack} from './boxes';
 import {sectionHeading} from './headings';
-import {blocksUnder, paginate, type Block, type PageRoom} from './paginate';
+import {
+  blocksUnder,
+  keptTogether,
+  paginate,
+  type Block,
+  type PageRoom,
+} from './paginate';
 import {podium} from './podium';
 import {resultColumns} from './resultColumns';
 import type {Sheet} from './sheet';
 import {hasSplits, splitGrid} from './splitGrid';
-import {table} from './table';
+import {AFTER_TIMES, table} from './table';
 
 const hasDetail = ({swim}: RankedSwim) =>
   hasSplits(swim) || swim.team.length > 0;
@@ -43,7 +49,10 @@ export function results(
   const steps = podium(sheet, rows);
   const overview = [
     ...steps,
-    ...blocksUnder([heading('document.results')], rows.map(plainRow)),
+    ...blocksUnder(
+      [heading('document.results')],
+      keptTogether(rows.map(plainRow), room),
+    ),
   ];
   if (!rows.some(hasDetail)) {
     return overview;
@@ -54,10 +63,16 @@ export function results(
     const above = heading(name, hint);
     const boxes = shown.map(result => {
       const lead = leadRow(result);
-      const roomPt = room.laterPt - above.continued.heightPt - lead.heightPt;
-      return hasDetail(result)
-        ? stack([lead, splitGrid(sheet, result.swim, {roomPt})])
-        : stack([lead], {belowPt: 3});
+      const roomPt =
+        room.laterPt -
+        above.continued.heightPt -
+        lead.heightPt -
+        AFTER_TIMES.heightPt;
+      return stack([
+        lead,
+        hasDetail(result) && splitGrid(sheet, result.swim, {roomPt}),
+        AFTER_TIMES,
+      ]);
     });
     return blocksUnder([above], boxes);
   }

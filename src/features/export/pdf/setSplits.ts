@@ -7,8 +7,14 @@ import {formatShortTime} from 'domain/time';
 
 import {line, row, stack} from './boxes';
 import {repeatedHeading, sectionHeading} from './headings';
-import {approximateMark, entrantName} from './marks';
-import {blocksUnder, type Block, type Heading, type PageRoom} from './paginate';
+import {entrantName} from './marks';
+import {
+  blocksUnder,
+  keptTogether,
+  type Block,
+  type Heading,
+  type PageRoom,
+} from './paginate';
 import {CONTENT_WIDTH_PT} from './paper';
 import {repeatLabeller} from './setTable';
 import type {Sheet} from './sheet';
@@ -18,9 +24,11 @@ import {
   splitGrid,
   SPLITS_PER_ROW,
 } from './splitGrid';
-import {INSET_PT} from './table';
+import {AFTER_TIMES, INSET_PT} from './table';
 
 const NAME_WIDTH_PT = 330;
+/** Of the narrowest card, which has two splits. */
+const CAPTION_HALF_PT = 58;
 
 const studentHeading = (sheet: Sheet, swim: Swim) =>
   repeatedHeading(sheet.t, suffix =>
@@ -41,14 +49,24 @@ function caption({t}: Sheet, swim: Swim, repeat: string) {
   const paceMs = pacePer100Ms(swim);
   const outcome =
     paceMs === null
-      ? t(`swim.${swim.status}`)
-      : t('document.pacePer100', {pace: formatShortTime(paceMs)});
+      ? line(t(`swim.${swim.status}`), 'sign')
+      : line(
+          t('document.pacePer100', {pace: formatShortTime(paceMs)}),
+          'label',
+          'muted',
+          CAPTION_HALF_PT,
+        );
   return row(
     [
-      line(t('document.shortRepeat', {repeat}), 'sign'),
-      line(approximateMark([swim]) + outcome, 'label', 'muted'),
+      line(
+        t('document.shortRepeat', {repeat}),
+        'badge',
+        'ink',
+        CAPTION_HALF_PT,
+      ),
+      outcome,
     ],
-    {className: 'inset spread', abovePt: 3.75},
+    {className: 'inset spread', abovePt: 3, heightPt: 7.5},
   );
 }
 
@@ -73,18 +91,19 @@ function studentSplits(
 
   const cards = swims.filter(hasSplits).map(swim => {
     const top = caption(sheet, swim, labelOf(swim));
-    const roomPt = belowHeadingsPt - top.heightPt;
+    const roomPt = belowHeadingsPt - top.heightPt - AFTER_TIMES.heightPt;
     return stack([top, splitGrid(sheet, swim, {chartWidthPt, roomPt})], {
       className: 'card',
       widthPt,
     });
   });
-  return blocksUnder(
-    [section, student],
-    chunk(cards, swimsAcross).map(abreast =>
-      row(abreast, {className: 'top ruled-below'}),
-    ),
+  const rows = chunk(cards, swimsAcross).map((abreast, index, all) =>
+    stack([
+      row(abreast, {className: 'ruled-below'}),
+      index === all.length - 1 && AFTER_TIMES,
+    ]),
   );
+  return blocksUnder([section, student], keptTogether(rows, room));
 }
 
 /** The splits of every repeat that has any, student by student. */

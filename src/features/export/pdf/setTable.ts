@@ -10,6 +10,7 @@ import {line, paragraph, stack, type Box} from './boxes';
 import {sectionHeading} from './headings';
 import {
   entrantName,
+  FASTEST_MARK_PT,
   improvementText,
   laneChip,
   markedFastest,
@@ -17,7 +18,13 @@ import {
 } from './marks';
 import {blocksUnder, type Block} from './paginate';
 import type {Sheet} from './sheet';
-import {disciplineColumns, paceColumn, table, type Column} from './table';
+import {
+  AFTER_TIMES,
+  disciplineColumns,
+  paceColumn,
+  table,
+  type Column,
+} from './table';
 import {CELLS_WIDTH_PT, timeGrid} from './timeGrid';
 
 const REPEATS_PER_ROW = 10;
@@ -32,7 +39,7 @@ export function repeatLabeller({t}: Sheet, swims: readonly Swim[]) {
   const changedLanes = lanesOf(swims).length > 1;
   return ({repeat, laneNumber}: Swim) =>
     changedLanes
-      ? `${repeat}·${t('document.shortLane', {lane: laneNumber})}`
+      ? t('document.repeatInLane', {repeat, lane: laneNumber})
       : String(repeat);
 }
 
@@ -101,19 +108,32 @@ function remark({improvements, t}: Sheet, swim: Swim): Box | false {
 function repeatGrid(sheet: Sheet, series: Series, swims: readonly Swim[]): Box {
   const {fastest, finished} = series;
   const labelOf = repeatLabeller(sheet, series.swims);
-  const cell = (swim: Swim) =>
-    compact([
+  function cell(swim: Swim) {
+    const time = sheet.labels.finalTime(swim);
+    const lines =
       fastest.length < finished.length && fastest.includes(swim)
-        ? markedFastest(line(labelOf(swim), 'sign', 'warm'))
-        : line(labelOf(swim), 'label', 'deep'),
-      line(
-        sheet.labels.finalTime(swim),
-        'figure',
-        isFinished(swim) ? 'ink' : 'muted',
-        TIME_WIDTH_PT,
-      ),
-      remark(sheet, swim),
-    ]);
+        ? [
+            markedFastest(
+              line(
+                labelOf(swim),
+                'label',
+                'warm',
+                TIME_WIDTH_PT - FASTEST_MARK_PT,
+              ),
+            ),
+            line(time, 'figure', 'warm', TIME_WIDTH_PT),
+          ]
+        : [
+            line(labelOf(swim), 'label', 'deep'),
+            line(
+              time,
+              'fine',
+              isFinished(swim) ? 'ink' : 'muted',
+              TIME_WIDTH_PT,
+            ),
+          ];
+    return compact([...lines, remark(sheet, swim)]);
+  }
   return timeGrid({
     cells: swims.map(cell),
     cellsPerRow: REPEATS_PER_ROW,
@@ -130,7 +150,7 @@ export function setTable(sheet: Sheet): Block[] {
     .map(seriesOf)
     .flatMap(series =>
       chunk(series.swims, REPEATS_PER_BLOCK).map(swims =>
-        stack([leadRow(series), repeatGrid(sheet, series, swims)]),
+        stack([leadRow(series), repeatGrid(sheet, series, swims), AFTER_TIMES]),
       ),
     );
   return blocksUnder(

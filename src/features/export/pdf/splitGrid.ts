@@ -6,7 +6,7 @@ import {splitsOf, type Split} from 'domain/splits';
 import {formatShortTime, formatTime} from 'domain/time';
 
 import {line, paragraph, row, type Box} from './boxes';
-import {markedFastest} from './marks';
+import {FASTEST_MARK_PT, markedFastest} from './marks';
 import type {Sheet} from './sheet';
 import {CELLS_WIDTH_PT, timeGrid} from './timeGrid';
 
@@ -14,14 +14,25 @@ export const SPLITS_PER_ROW = 8;
 export const SPLIT_WIDTH_PT = CELLS_WIDTH_PT / SPLITS_PER_ROW;
 
 const TIME_WIDTH_PT = SPLIT_WIDTH_PT - 4;
-const MARKED_TIME_WIDTH_PT = SPLIT_WIDTH_PT - 8;
+const MARKED_TIME_WIDTH_PT = SPLIT_WIDTH_PT - FASTEST_MARK_PT;
 const SWIMMER_WIDTH_PT = CELLS_WIDTH_PT / RELAY_LEGS - 2;
 
 /** A lone split is the final time, which is printed already. */
 export const hasSplits = (swim: Swim) => swim.cumulativeMs.length > 1;
 
-const times = ({cumulativeMs, lapMs, isFastest}: Split) => [
-  line(formatTime(cumulativeMs), 'figure', 'ink', TIME_WIDTH_PT),
+const times = (
+  {labels}: Sheet,
+  {number, cumulativeMs, lapMs, isFastest}: Split,
+  swim: Swim,
+) => [
+  line(
+    number === swim.cumulativeMs.length
+      ? labels.finalTime(swim)
+      : formatTime(cumulativeMs),
+    'figure',
+    'ink',
+    TIME_WIDTH_PT,
+  ),
   isFastest
     ? markedFastest(
         line(formatShortTime(lapMs), 'mark', 'warm', MARKED_TIME_WIDTH_PT),
@@ -29,12 +40,13 @@ const times = ({cumulativeMs, lapMs, isFastest}: Split) => [
     : line(formatShortTime(lapMs), 'lap', 'ink', TIME_WIDTH_PT),
 ];
 
-const splitCell = ({labels}: Sheet, split: Split) => [
-  line(labels.split(split), 'label', 'deep'),
-  ...times(split),
+const splitCell = (sheet: Sheet, split: Split, swim: Swim) => [
+  line(sheet.labels.split(split), 'label', 'deep'),
+  ...times(sheet, split, swim),
 ];
 
-function legCell({labels, t}: Sheet, split: Split, swim: Swim) {
+function legCell(sheet: Sheet, split: Split, swim: Swim) {
+  const {labels, t} = sheet;
   const stroke = t(`swim.${legStroke(swim.style, split.number - 1)}`);
   return compact([
     line(`${labels.split(split)} · ${stroke}`, 'label', 'deep'),
@@ -45,7 +57,7 @@ function legCell({labels, t}: Sheet, split: Split, swim: Swim) {
         'ink',
         SWIMMER_WIDTH_PT,
       ),
-    row(times(split), {className: 'spaced'}),
+    row(times(sheet, split, swim), {className: 'spaced baseline'}),
   ]);
 }
 

@@ -10,7 +10,7 @@ import {INSET_PT} from './table';
 /** Each bundled TTF as base64. */
 export type FontData = Record<keyof typeof fonts, string>;
 
-const {aqua, deep, float, ink, muted, paper, rule, tint, warm, warmTint} =
+const {deep, float, ink, muted, paper, rule, tint, warm, warmTint} =
   PRINT_COLOURS;
 
 // Phones print without waiting for fonts: `swap` gives the fallback, not blank text.
@@ -41,11 +41,12 @@ body {
 .page + .page { page-break-before: always; break-before: page }`;
 
 const TYPE_RULES = [
-  'p { white-space: nowrap }',
+  // Where it is supported, trimming centres the digits whatever the font.
+  'p { white-space: nowrap; text-box: trim-both cap alphabetic; align-content: center }',
   ...map(
     PRINT_TYPE,
     ({weight, sizePt, leadingPt}, name) =>
-      `.${name} { font-weight: ${PRINT_WEIGHTS[weight]}; font-size: ${sizePt}pt; line-height: ${leadingPt}pt }`,
+      `.${name} { font-weight: ${PRINT_WEIGHTS[weight]}; font-size: ${sizePt}pt; line-height: ${leadingPt}pt; height: ${leadingPt}pt }`,
   ),
   ...map(
     {ink, muted, deep, warm},
@@ -59,6 +60,7 @@ const LAYOUT_RULES = `
 .top { align-items: flex-start }
 .bottom { align-items: flex-end }
 .baseline { align-items: baseline }
+.start { text-align: left }
 .end { align-items: flex-end; text-align: right }
 .centred { justify-content: center; text-align: center }
 .spread { justify-content: space-between }
@@ -66,7 +68,8 @@ const LAYOUT_RULES = `
 .spaced > * + * { margin-left: 6pt }
 .apart > * + * { margin-left: 12pt }
 .inset { padding: 0 ${INSET_PT}pt }
-.cell > * { flex-shrink: 1; min-height: 0 }`;
+.cell > * { flex-shrink: 1; min-height: 0 }
+.cell p { max-height: 100% }`;
 
 // Rules are drawn over their box, so that they add nothing to its height.
 const DECORATION_RULES = `
@@ -77,12 +80,12 @@ const DECORATION_RULES = `
 .underlined::after { content: ""; border-bottom: 0.75pt solid ${deep} }
 .card + .card::after { content: ""; border-left: 0.5pt solid ${rule} }
 .band { background: ${tint} }
-.quoted { border-left: 1.5pt solid ${aqua}; padding-left: 7.5pt }
-.step { background: ${tint}; border-top: 1.5pt solid ${deep}; margin: 0 0.75pt }
+.step { background: ${tint}; border-radius: 6pt 6pt 0 0; margin: 0 1.5pt }
+.step-1 { background: ${warmTint} }
 .chip, .disc { align-items: center; justify-content: center }
 .chip { border: 0.75pt solid ${deep}; border-radius: 3pt; background: ${paper} }
 .disc { border-radius: 50% }
-.badge { border: 0.75pt solid ${ink}; border-radius: 6pt; padding: 0 4pt; background: ${paper} }
+.pill { border: 0.75pt solid ${ink}; border-radius: 6pt; padding: 0 4pt; background: ${paper} }
 .best { border-color: ${float}; background: ${warmTint} }`;
 
 const MEDAL_RULES = map(

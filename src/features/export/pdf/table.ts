@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 import type {Swim} from 'domain/session';
 import {formatShortTime} from 'domain/time';
 
-import {line, row, stack, type Box} from './boxes';
+import {line, row, space, stack, type Box} from './boxes';
 import {CONTENT_WIDTH_PT} from './paper';
 import type {Sheet} from './sheet';
 
@@ -12,6 +12,9 @@ export const INSET_PT = 6;
 export const INNER_WIDTH_PT = CONTENT_WIDTH_PT - 2 * INSET_PT;
 
 const GUTTER_PT = 3;
+
+/** Ends a lead row's times, so that they sit nearer to it than to the next. */
+export const AFTER_TIMES = space(1.5, 7.5);
 
 export interface Column<Row> {
   head: string;
@@ -31,10 +34,15 @@ export function table<Row>(columns: readonly Column<Row>[]) {
         widthPt,
       });
     });
-  const rowOf = (className: string) => (item: Row) =>
+  const rowOf = (className: string, givePt: number) => (item: Row) =>
     row(
-      across((column, widthPt) => column.cell(item, widthPt)),
-      {className, abovePt: 3, belowPt: 3},
+      [
+        row(
+          across((column, widthPt) => column.cell(item, widthPt)),
+          {className: 'baseline'},
+        ),
+      ],
+      {className, givePt, abovePt: 2.25, belowPt: 2.25},
     );
 
   return {
@@ -42,9 +50,9 @@ export function table<Row>(columns: readonly Column<Row>[]) {
       across(({head}) => line(head, 'small', 'muted')),
       {className: 'inset', heightPt: 13.5},
     ),
-    plainRow: rowOf('inset ruled-below'),
+    plainRow: rowOf('inset ruled-below', 6),
     /** Tinted, to head the times beneath it. */
-    leadRow: rowOf('inset band'),
+    leadRow: rowOf('inset band', 3),
   };
 }
 

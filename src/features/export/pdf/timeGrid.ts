@@ -9,10 +9,11 @@ import {INNER_WIDTH_PT} from './table';
 export const CELLS_WIDTH_PT = 400;
 
 const LEAST_TIMES_TO_CHART = 4;
-const TALLEST_CHART_PT = 72;
-const CHART_GUTTER_PT = 6;
+const TALLEST_CHART_PT = 51;
+const CHART_GUTTER_PT = 7.5;
 const PADDING_PT = 1.5;
-const ROW_GAP_PT = 2.25;
+const ROW_GAP_PT = 1.5;
+const ROW_GIVE_PT = 4.5;
 
 interface TimeGrid {
   /** The lines of each cell. */
@@ -47,7 +48,7 @@ export function timeGrid({
         cellsOfRow.map(lines =>
           stack(lines, {className: `cell ${align}`, widthPt, heightPt}),
         ),
-        {abovePt: ROW_GAP_PT},
+        {heightPt: heightPt + ROW_GAP_PT, givePt: ROW_GIVE_PT},
       );
     }),
     {className: 'ruled-between'},
@@ -60,7 +61,15 @@ export function timeGrid({
       Math.min(times.heightPt - ROW_GAP_PT, TALLEST_CHART_PT),
     );
   return row(
-    [stack([chart], {widthPt: chartWidthPt, abovePt: ROW_GAP_PT}), times],
+    [
+      stack([chart], {
+        className: 'centred',
+        widthPt: chartWidthPt,
+        abovePt: ROW_GAP_PT,
+        givePt: ROW_GIVE_PT,
+      }),
+      times,
+    ],
     {
       className: 'inset top',
       abovePt: PADDING_PT,
