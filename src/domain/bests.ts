@@ -46,11 +46,17 @@ export const personalBests = (newestFirst: readonly PastSwim[]): PastSwim[] =>
       a.session.pool.lengthM - b.session.pool.lengthM,
   );
 
-/** Every swim that `best` is the best of. */
+/** Every swim that `best` is the best of, oldest first. */
 export const progressionOf = (swims: readonly PastSwim[], best: PastSwim) =>
-  swims.filter(
-    past => countsAsBest(past) && disciplineKey(past) === disciplineKey(best),
-  );
+  swims
+    .filter(
+      past => countsAsBest(past) && disciplineKey(past) === disciplineKey(best),
+    )
+    .sort(
+      (a, b) =>
+        Date.parse(a.session.startedAt) - Date.parse(b.session.startedAt) ||
+        a.swim.repeat - b.swim.repeat,
+    );
 
 /**
  * By how much each swim, by id, lowered its student's best. Only a best from an

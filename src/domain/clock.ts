@@ -44,8 +44,8 @@ function timePassed(from: Reading, to: Reading, presence: Presence) {
 
 export interface AnchorChange {
   anchor: ClockAnchor;
-  /** False when the time since the previous anchor had to be estimated. */
-  exact: boolean;
+  /** Set when the time that passed after this instant had to be estimated. */
+  estimatedAfterMs: number | null;
 }
 
 export type RaceClock = ReturnType<typeof createRaceClock>;
@@ -65,8 +65,9 @@ export function createRaceClock(
   function reanchor(since: Presence, notBeforeMs = -Infinity) {
     const reading = read();
     const {ms, exact} = timePassed(anchor, reading, since);
+    const lastKnownMs = Math.round(Math.max(anchor.epochMs, notBeforeMs));
     anchor = {...reading, epochMs: Math.max(anchor.epochMs + ms, notBeforeMs)};
-    onAnchor({anchor, exact});
+    onAnchor({anchor, estimatedAfterMs: exact ? null : lastKnownMs});
   }
 
   function atUptime(uptimeMs: number) {
@@ -81,8 +82,9 @@ export function createRaceClock(
   return {
     now,
     atEvent: (timeStamp: number) => atUptime(system.eventUptimeMs(timeStamp)),
-    /** The same instant on the wall clock as it is set now. */
-    toWallMs: (epochMs: number) => system.wallMs() - (now() - epochMs),
+    /** The same instant on the wall clock, as that was last seen to be set. */
+    toWallMs: (epochMs: number) =>
+      Math.round(epochMs + anchor.wallMs - anchor.epochMs),
     setForeground(inForeground: boolean) {
       reanchor(presence);
       presence = inForeground ? 'foreground' : 'away';

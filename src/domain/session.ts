@@ -1,7 +1,8 @@
 import {z} from 'zod';
 
 import type {Pool} from './pool';
-import {atMost, optionalLine} from './text';
+import {isWholeTeam} from './relay';
+import {atMost, optionalLine, requiredLine} from './text';
 
 export const STROKES = [
   'freestyle',
@@ -70,10 +71,43 @@ export const sessionTextInput = z.object({
 
 export type SessionText = z.output<typeof sessionTextInput>;
 
-export type SwimCorrection = Pick<
-  Swim,
-  'studentId' | 'team' | 'style' | 'distanceM' | 'status'
->;
+const discipline = {style: z.enum(STROKES), distanceM: z.number()};
+
+/** A form has a place for each leg, filled or not. */
+const legs = z
+  .string()
+  .nullable()
+  .array()
+  .transform(ids => ids.filter(id => id !== null));
+
+export const eventInput = z
+  .object({
+    name: requiredLine(TITLE_LIMIT),
+    ...discipline,
+    isRelay: z.boolean(),
+    /** Lane N's team, at index N - 1. */
+    teams: legs.array(),
+  })
+  .superRefine(({isRelay, teams}, context) =>
+    teams.forEach((team, index) => {
+      if (isRelay && !isWholeTeam(team)) {
+        context.addIssue({
+          code: 'custom',
+          message: 'team',
+          path: ['teams', index],
+        });
+      }
+    }),
+  );
+
+export const swimCorrectionInput = z.object({
+  studentId: z.string().nullable(),
+  team: legs.refine(isWholeTeam, 'team'),
+  ...discipline,
+  status: z.enum(SWIM_STATUSES),
+});
+
+export type SwimCorrection = z.output<typeof swimCorrectionInput>;
 
 /** Everyone in a competition swam one event, so its stroke and distance change together. */
 export function correctSwim(
