@@ -1,12 +1,17 @@
-import {RELAY_LEGS} from 'domain/relay';
+import type {Pool} from 'domain/pool';
+import {legStroke, RELAY_LEGS} from 'domain/relay';
 import {fullName, type Student} from 'domain/roster';
-import type {Session, Swim} from 'domain/session';
+import type {Session, Stroke, Swim} from 'domain/session';
 import {totalMs, type Split} from 'domain/splits';
 import {formatTime} from 'domain/time';
 
 import type {Translate} from './index';
 
 export const APPROXIMATE_MARK = '≈';
+
+/** Joins the parts that are there: "Lane 3 · 100 m Freestyle". */
+export const dotted = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
 
 export type SwimLabels = ReturnType<typeof createSwimLabels>;
 
@@ -44,6 +49,15 @@ export function createSwimLabels(
     ) => `${distance(swim.distanceM, swim.isRelay)} ${t(`swim.${swim.style}`)}`,
     /** "Main pool · 25 m" */
     pool: ({name, lengthM}: Session['pool']) => `${name} · ${metres(lengthM)}`,
+    /** "25 m · 6 lanes" */
+    poolSize: ({lengthM, laneCount}: Pool) =>
+      `${metres(lengthM)} · ${t('swim.lanes', {count: laneCount})}`,
+    /** "Leg 2 · Breaststroke" */
+    leg: (style: Stroke, index: number) =>
+      dotted(
+        t('swim.leg', {leg: index + 1}),
+        t(`swim.${legStroke(style, index)}`),
+      ),
     split: ({distanceM, number}: Split) =>
       distanceM === null ? String(number) : metres(distanceM),
     finalTime: (swim: Swim) =>

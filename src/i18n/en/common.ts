@@ -1,11 +1,10 @@
 export default {
   longDatePattern: 'D MMMM YYYY',
-  all: 'All',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',
-  edit: 'Edit',
+  name: 'Name',
   save: 'Save',
   retry: 'Try again',
   loading: 'Loading…',

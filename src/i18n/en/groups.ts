@@ -1,1 +1,26 @@
-export default {};
+export default {
+  title: 'Groups',
+  group: 'Group',
+  none: 'No group',
+  add: 'Add group',
+  edit: 'Edit group',
+  delete: 'Delete group',
+  deleteQuestion: 'Delete this group?',
+  deleteConsequence:
+    '“%{name}” will be deleted. Its students stay, with no group.',
+  empty: 'No groups yet',
+  emptyHint: 'Add one for each squad or class, with its own colour.',
+  full: 'Lanetap holds up to %{limit} groups. Delete some first.',
+  colour: 'Colour',
+  hex: 'Hex colour',
+  aqua: 'Aqua',
+  blue: 'Blue',
+  violet: 'Violet',
+  pink: 'Pink',
+  red: 'Red',
+  orange: 'Orange',
+  yellow: 'Yellow',
+  green: 'Green',
+  teal: 'Teal',
+  grey: 'Grey',
+};

@@ -14,6 +14,7 @@ import storage from './storage';
 import students from './students';
 import swim from './swim';
 import timer from './timer';
+import undo from './undo';
 
 export default {
   common,
@@ -32,4 +33,5 @@ export default {
   students,
   swim,
   timer,
+  undo,
 };

@@ -1,1 +1,19 @@
-export default {};
+export default {
+  title: 'Lanetap Pro',
+  pitch: 'Run competitions and export results',
+  exportReason: 'Export is part of Lanetap Pro',
+  competitionReason: 'Competition mode is part of Lanetap Pro',
+  pdfBenefit: 'PDF result sheets with every split',
+  csvBenefit: 'CSV files for your spreadsheets',
+  competitionBenefit: 'Competitions with places, podiums and relays',
+  plan: 'Plan',
+  month: 'Monthly',
+  year: 'Yearly',
+  purchase: 'Purchase',
+  restore: 'Restore',
+  purchased: 'Lanetap Pro is active',
+  cancelled: 'Purchase cancelled. Nothing was charged.',
+  refused: 'The store refused the purchase. Nothing was charged.',
+  nothingToRestore: 'There is no purchase to restore.',
+  unavailable: 'Store unavailable, try later',
+};

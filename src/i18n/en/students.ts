@@ -1,1 +1,25 @@
-export default {};
+export default {
+  add: 'Add student',
+  edit: 'Edit student',
+  delete: 'Delete student',
+  deleteQuestion: 'Delete this student?',
+  deleteConsequence:
+    '%{name} and their profile will be gone for good. Their swims stay in past sessions, as “Deleted student”.',
+  firstName: 'First name',
+  lastName: 'Last name',
+  level: 'Level',
+  allLevels: 'All',
+  beginner: 'Beginner',
+  intermediate: 'Intermediate',
+  advanced: 'Advanced',
+  competitive: 'Competitive',
+  search: 'Search students',
+  nobody: 'Unassign',
+  total: {one: '1 student', other: '%{count} students'},
+  empty: 'No students yet',
+  emptyHint: 'Add your swimmers, or paste a link from another coach.',
+  noMatch: 'No students match',
+  noMatchHint: 'Try another name or level.',
+  noneFree: 'No students are free for this lane. Add one here.',
+  full: 'Lanetap holds up to %{limit} students. Delete some first.',
+};

@@ -1,11 +1,10 @@
 export default {
   longDatePattern: 'D [de] MMMM [de] YYYY',
-  all: 'Todos',
   back: 'Atrás',
   cancel: 'Cancelar',
   close: 'Cerrar',
   delete: 'Eliminar',
-  edit: 'Editar',
+  name: 'Nombre',
   save: 'Guardar',
   retry: 'Reintentar',
   loading: 'Cargando…',

@@ -1,1 +1,26 @@
-export default {};
+export default {
+  title: 'Grupos',
+  group: 'Grupo',
+  none: 'Sin grupo',
+  add: 'Añadir grupo',
+  edit: 'Editar grupo',
+  delete: 'Eliminar grupo',
+  deleteQuestion: '¿Eliminar este grupo?',
+  deleteConsequence:
+    'Se eliminará «%{name}». Sus alumnos se conservan, sin grupo.',
+  empty: 'Aún no hay grupos',
+  emptyHint: 'Añade uno por equipo o clase, cada uno con su color.',
+  full: 'Lanetap admite hasta %{limit} grupos. Elimina alguno antes.',
+  colour: 'Color',
+  hex: 'Color hexadecimal',
+  aqua: 'Celeste',
+  blue: 'Azul',
+  violet: 'Violeta',
+  pink: 'Rosa',
+  red: 'Rojo',
+  orange: 'Naranja',
+  yellow: 'Amarillo',
+  green: 'Verde',
+  teal: 'Verde azulado',
+  grey: 'Gris',
+};

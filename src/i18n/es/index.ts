@@ -16,6 +16,7 @@ import storage from './storage';
 import students from './students';
 import swim from './swim';
 import timer from './timer';
+import undo from './undo';
 
 const es: typeof en = {
   common,
@@ -34,11 +35,18 @@ const es: typeof en = {
   students,
   swim,
   timer,
+  undo,
 };
 
 export const outsideSpain: typeof en = {
   ...es,
-  swim: {...swim, breaststroke: 'Pecho', medley: 'Combinado'},
+  swim: {
+    ...swim,
+    breaststroke: 'Pecho',
+    breaststrokeShort: 'Pecho',
+    medley: 'Combinado',
+    medleyShort: 'Comb.',
+  },
 };
 
 export default es;

@@ -1,4 +1,7 @@
 export default {
+  form: 'Revisa los campos marcados arriba.',
+  link: 'Este enlace no es válido',
+  team: 'Elige a los cuatro nadadores o deja el carril vacío.',
   required: 'No puede quedar vacío.',
   tooLong: 'Demasiado largo: el límite es de %{limit} caracteres.',
   wholeNumber: 'Escribe un número entero de %{min} a %{max}.',

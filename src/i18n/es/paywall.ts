@@ -1,1 +1,19 @@
-export default {};
+export default {
+  title: 'Lanetap Pro',
+  pitch: 'Organiza competiciones y exporta resultados',
+  exportReason: 'Exportar es parte de Lanetap Pro',
+  competitionReason: 'El modo competición es parte de Lanetap Pro',
+  pdfBenefit: 'Resultados en PDF con todos los parciales',
+  csvBenefit: 'Archivos CSV para tus hojas de cálculo',
+  competitionBenefit: 'Competiciones con clasificación, podio y relevos',
+  plan: 'Plan',
+  month: 'Mensual',
+  year: 'Anual',
+  purchase: 'Comprar',
+  restore: 'Restaurar',
+  purchased: 'Lanetap Pro está activo',
+  cancelled: 'Compra cancelada. No se ha cobrado nada.',
+  refused: 'La tienda rechazó la compra. No se ha cobrado nada.',
+  nothingToRestore: 'No hay ninguna compra que restaurar.',
+  unavailable: 'Tienda no disponible, inténtalo más tarde',
+};

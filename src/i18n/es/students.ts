@@ -1,1 +1,25 @@
-export default {};
+export default {
+  add: 'Añadir alumno',
+  edit: 'Editar alumno',
+  delete: 'Eliminar alumno',
+  deleteQuestion: '¿Eliminar a este alumno?',
+  deleteConsequence:
+    '%{name} y su perfil se borrarán para siempre. Sus tiempos seguirán en las sesiones, como «Alumno eliminado».',
+  firstName: 'Nombre',
+  lastName: 'Apellidos',
+  level: 'Nivel',
+  allLevels: 'Todos',
+  beginner: 'Principiante',
+  intermediate: 'Intermedio',
+  advanced: 'Avanzado',
+  competitive: 'Competitivo',
+  search: 'Buscar alumnos',
+  nobody: 'Quitar',
+  total: {one: '1 alumno', other: '%{count} alumnos'},
+  empty: 'Aún no hay alumnos',
+  emptyHint: 'Añade a tus nadadores o pega el enlace de otro entrenador.',
+  noMatch: 'Ningún alumno coincide',
+  noMatchHint: 'Prueba con otro nombre u otro nivel.',
+  noneFree: 'No hay alumnos libres para este carril. Añade uno aquí.',
+  full: 'Lanetap admite hasta %{limit} alumnos. Elimina alguno antes.',
+};

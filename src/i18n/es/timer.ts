@@ -1,1 +1,47 @@
-export default {};
+export default {
+  training: 'Entreno',
+  competition: 'Competición',
+  sessionType: 'Tipo de sesión',
+  choosePool: '%{pool}. Elegir piscina',
+  generalStart: 'Salida general',
+  generalStop: 'Parada general',
+  start: 'Salida',
+  lap: 'Parcial',
+  stop: 'Parar',
+  reset: 'Reiniciar',
+  inLane: '%{action}, carril %{lane}',
+  nextRepeat: 'Siguiente repetición',
+  saveSession: 'Guardar sesión',
+  repeatAndPrevious: 'R%{repeat} ant. %{previous}',
+  setUpLane: 'Carril %{lane}: %{student}, %{discipline}. Cambiar',
+  applyToAll: 'A todos',
+  moveUp: 'Subir carril',
+  moveDown: 'Bajar carril',
+  hideLane: 'Ocultar carril',
+  hiddenLanes: 'Carriles ocultos (%{hidden})',
+  lapsOfLane: 'Parciales del carril %{lane}',
+  noLaps: 'Aún no hay parciales',
+  noLapsHint: 'Pulsa Parcial cada vez que toque la pared.',
+  finish: 'Llegada',
+  endHere: 'Acabar aquí',
+  removeSplit: 'Quitar el parcial %{number}',
+  running: {
+    one: 'Carril %{lanes} en marcha',
+    other: 'Carriles %{lanes} en marcha',
+  },
+  laneList: {one: 'Carril %{lanes}', other: 'Carriles %{lanes}'},
+  noticeChannel: 'Carriles en marcha',
+  noticeTitle: 'Cronometrando',
+  noticeStartedAt: 'Salida: %{time}',
+  splitLimit:
+    'El máximo es de %{splits} parciales. Se conservan todos y aún puedes pulsar Parar.',
+  repeatLimit:
+    'El máximo es de %{repeats} repeticiones por sesión. Guarda esta para seguir.',
+  hideRunning: 'No se puede ocultar un carril en marcha. Páralo antes.',
+  studentTaken: 'Un alumno no puede estar en dos carriles a la vez.',
+  unsavedTimes:
+    'Hay tiempos sin guardar. Guárdalos o descártalos antes de cambiar esto.',
+  nothingToSave: 'Incluye al menos un tiempo.',
+  saveFailed:
+    'El teléfono no pudo guardar la sesión. Tus tiempos siguen aquí: libera espacio y reinténtalo.',
+};
