@@ -1,0 +1,93 @@
+import type {SagaIterator} from 'redux-saga';
+import {call, put} from 'redux-saga/effects';
+import {v4 as uuid} from 'uuid';
+
+import type {Opened} from 'data/redux/persistence/envelope';
+import {
+  readSessions,
+  sessionKeys,
+  writeSession,
+} from 'data/redux/persistence/sessionStorage';
+import {createRequest, serve} from 'data/redux/requests';
+import {historyActions} from 'data/redux/slices/history';
+import {timerActions} from 'data/redux/slices/timer';
+import {canSave} from 'domain/board/lanes';
+import {
+  firstStartMs,
+  hasStudentInTwoLanes,
+  isIncluded,
+  pendingSwims,
+  sessionOf,
+} from 'domain/board/results';
+import type {Session, SessionText} from 'domain/session';
+
+import {currentState, type Environment} from './environment';
+
+type SaveAnswer =
+  | {sessionId: string}
+  | {failure: 'nothingToSave' | 'studentTaken' | 'saveFailed'};
+
+export const saveBoard = createRequest<SessionText, SaveAnswer>('saveBoard');
+
+/**
+ * Three writes: a note of what is being saved, the session, and the cleared
+ * board. A kill between any two leaves the swims in exactly one place.
+ */
+function* save(
+  {services: {storage}, clock, persistence}: Environment,
+  text: SessionText,
+): SagaIterator<SaveAnswer> {
+  const {board, pendingSave: failedSave} = (yield* currentState()).timer;
+  const pending = pendingSwims(board);
+  if (!canSave(board) || !pending.some(isIncluded)) {
+    return {failure: 'nothingToSave'};
+  }
+  if (hasStudentInTwoLanes(board)) {
+    return {failure: 'studentTaken'};
+  }
+
+  const toDate = (epochMs: number) =>
+    new Date(clock.toWallMs(epochMs)).toISOString();
+  const session = sessionOf(board, {
+    id: uuid(),
+    ...text,
+    startedAt: toDate(firstStartMs(pending)),
+    createdAt: toDate(clock.now()),
+  });
+  const swimIds = pending.map(({swim}) => swim.id);
+  const pendingSave = {storageKeys: sessionKeys(session), swimIds};
+
+  // A write that reported failure may have landed, and would now be doubled.
+  if (failedSave?.swimIds.every(id => swimIds.includes(id))) {
+    yield call(() => storage.removeMany(failedSave.storageKeys));
+  }
+  yield put(timerActions.saveBegun(pendingSave));
+  yield call(persistence.flush);
+  yield call(persistence.written, 'timer');
+  yield call(writeSession, storage, session);
+  yield put(historyActions.stored(session));
+  yield put(timerActions.saveLanded(pendingSave));
+  return {sessionId: session.id};
+}
+
+export function* finishInterruptedSave({
+  services: {storage},
+}: Environment): SagaIterator {
+  const {pendingSave} = (yield* currentState()).timer;
+  if (pendingSave) {
+    const [opened]: Opened<Session>[] = yield call(readSessions, storage, [
+      pendingSave.storageKeys,
+    ]);
+    if (opened && 'value' in opened) {
+      yield put(timerActions.saveLanded(pendingSave));
+    }
+  }
+}
+
+export function* savingSaga(environment: Environment): SagaIterator {
+  yield serve(
+    saveBoard,
+    text => save(environment, text),
+    (): SaveAnswer => ({failure: 'saveFailed'}),
+  );
+}
