@@ -1,0 +1,27 @@
+import {useField, useForm} from 'react-final-form';
+
+import Choice, {type ChoiceProps} from 'components/Choice';
+import Labelled from 'components/Labelled';
+
+type Props<Value> = Pick<ChoiceProps<Value>, 'label' | 'options'> & {
+  name: string;
+};
+
+export default function ChoiceField<Value>({
+  name,
+  label,
+  options,
+}: Props<Value>) {
+  const form = useForm();
+  const {input} = useField<Value>(name, {allowNull: true});
+  return (
+    <Labelled label={label}>
+      <Choice
+        label={label}
+        options={options}
+        value={input.value}
+        onChange={value => form.change(name, value)}
+      />
+    </Labelled>
+  );
+}

@@ -1,0 +1,14 @@
+import {createContext, useContext} from 'react';
+
+/** A context with no sensible default, and the hook that reads it. */
+export function requiredContext<Value>(name: string) {
+  const Context = createContext<Value | null>(null);
+  function useValue(): Value {
+    const value = useContext(Context);
+    if (value === null) {
+      throw new Error(`${name} is used outside its provider`);
+    }
+    return value;
+  }
+  return [Context.Provider, useValue] as const;
+}
