@@ -1,0 +1,2 @@
+export {default as ExportButtons} from './export-buttons';
+export {exportSaga} from './saga';

@@ -1,0 +1,2 @@
+export {ProGateProvider, useProGate} from './gate';
+export {restore, subscriptionSaga} from './saga';
