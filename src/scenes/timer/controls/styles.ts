@@ -1,0 +1,14 @@
+import {StyleSheet} from 'react-native';
+
+import {spacing} from 'theme/tokens';
+
+export const TOOL_FONT_SIZE = 12;
+
+export default StyleSheet.create({
+  general: {flexDirection: 'row', gap: spacing.sm},
+  generalSideways: {flex: 1, flexDirection: 'column'},
+  tools: {flexDirection: 'row', gap: spacing.xxs},
+  toolsSideways: {flexDirection: 'column'},
+  sessionTools: {width: '44%'},
+  undo: {flex: 1, paddingHorizontal: spacing.xxs},
+});

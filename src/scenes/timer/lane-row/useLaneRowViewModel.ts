@@ -1,0 +1,60 @@
+import {useTranslator} from 'context/translator';
+import {useAppSelector} from 'data/redux/hooks';
+import {
+  selectBoard,
+  selectEvent,
+  selectLane,
+  selectStudentsById,
+} from 'data/redux/selectors';
+import {keptIn, measuredMs, statusOf} from 'domain/board/lanes';
+import {entryOf} from 'domain/board/results';
+import {legStroke, RELAY_LEGS} from 'domain/relay';
+import {lapsOf} from 'domain/splits';
+import {formatShortTime} from 'domain/time';
+import {useSwimLabels} from 'scenes/shared/useSwimLabels';
+import {charactersThatFit, type Density} from 'scenes/timer/density';
+import {useApproximateMark} from 'scenes/timer/useApproximateMark';
+
+export function useLaneRowViewModel(laneNumber: number, density: Density) {
+  const {t} = useTranslator();
+  const labels = useSwimLabels();
+  const students = useAppSelector(selectStudentsById);
+  const event = useAppSelector(selectEvent);
+  const lane = useAppSelector(state => selectLane(state, laneNumber));
+  const kept = useAppSelector(state => keptIn(selectBoard(state), laneNumber));
+  const previous = kept.at(-1)?.run;
+  const mark = useApproximateMark(lane.run);
+  const previousMark = useApproximateMark(previous);
+
+  const {studentId, team, style, distanceM} = entryOf({event}, lane);
+  const legIndex = Math.min(lane.run?.lapEpochMs.length ?? 0, RELAY_LEGS - 1);
+  const swimmerId = team[legIndex] ?? studentId;
+  const swimmer = students.get(swimmerId ?? '');
+  const fullName = labels.student(swimmerId);
+  const isCrowded =
+    fullName.length > charactersThatFit(density.nameWidth, density.nameSize);
+
+  return {
+    run: lane.run,
+    status: statusOf(lane),
+    mark,
+    fullName,
+    isAssigned: swimmerId !== null,
+    name:
+      swimmer && isCrowded
+        ? `${swimmer.firstName} ${[...swimmer.lastName][0]}.`
+        : fullName,
+    discipline: event?.isRelay
+      ? `${legIndex + 1}/${RELAY_LEGS} ${t(`swim.${legStroke(style, legIndex)}Short`)}`
+      : `${distanceM} ${t(`swim.${style}Short`)}`,
+    laps: lane.run ? lapsOf(measuredMs(lane.run)) : [],
+    repeat:
+      previous &&
+      t('timer.repeatAndPrevious', {
+        repeat: kept.length + 1,
+        previous:
+          previousMark +
+          formatShortTime(previous.stopEpochMs - previous.startEpochMs),
+      }),
+  };
+}
