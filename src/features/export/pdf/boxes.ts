@@ -51,7 +51,7 @@ function framed(
     abovePt && `padding-top:${abovePt}pt`,
     belowPt && `padding-bottom:${belowPt}pt`,
   ]).join(';');
-  const content = boxes.map(box => box.html).join('');
+  const content = boxes.reduce((html, box) => html + box.html, '');
   return {
     html: `<div class="${direction} ${className}" style="${style}">${content}</div>`,
     heightPt,
@@ -73,10 +73,10 @@ export function line(
   text: string,
   style: TypeStyle,
   tone: Tone = 'ink',
-  widthPt = Infinity,
+  widthPt?: number,
 ): Box {
   const {sizePt, leadingPt} = PRINT_TYPE[style];
-  const scale = widthPt / widestPt(text, style);
+  const scale = widthPt ? widthPt / widestPt(text, style) : 1;
   const shrunk =
     scale < 1 ? ` style="font-size:${floor(sizePt * scale, 1)}pt"` : '';
   return {

@@ -1,5 +1,3 @@
-import round from 'lodash/round';
-
 import {formatShortTime} from 'domain/time';
 import {PRINT_COLOURS} from 'theme/print';
 
@@ -14,6 +12,8 @@ const AXIS_WIDTH_PT = 27;
 const EDGE_PT = 3.5;
 const LEAST_DOT_PITCH_PT = 5;
 
+const toTenths = (points: number) => Math.round(points * 10) / 10;
+
 function plot(
   timesMs: readonly number[],
   widthPt: number,
@@ -25,8 +25,8 @@ function plot(
   const points = timesMs.map((ms, index) => {
     const depth = spreadMs === 0 ? 0.5 : (ms - fastestMs) / spreadMs;
     return {
-      x: round(EDGE_PT + index * pitchPt, 2),
-      y: round(EDGE_PT + depth * (heightPt - 2 * EDGE_PT), 2),
+      x: toTenths(EDGE_PT + index * pitchPt),
+      y: toTenths(EDGE_PT + depth * (heightPt - 2 * EDGE_PT)),
       isFastest: depth === 0,
     };
   });

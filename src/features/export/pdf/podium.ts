@@ -32,10 +32,11 @@ function teamLines({labels}: Sheet, {team}: Swim, widthPt: number): Box[] {
 /** Swimmers who tied stand side by side on one wider step. */
 function step(sheet: Sheet, shown: PodiumStep, spotPt: number): Box {
   const {place, swims, timeMs} = shown;
+  const style = swims.length > MOST_ABREAST ? 'small' : 'time';
   const names = swims.map(swim =>
     stack(
       [
-        entrantName(sheet, swim, spotPt - GUTTER_PT, 'time'),
+        entrantName(sheet, swim, spotPt - GUTTER_PT, style),
         ...teamLines(sheet, swim, spotPt - GUTTER_PT),
       ],
       {

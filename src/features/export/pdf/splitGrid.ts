@@ -14,7 +14,7 @@ export const SPLITS_PER_ROW = 8;
 export const SPLIT_WIDTH_PT = CELLS_WIDTH_PT / SPLITS_PER_ROW;
 
 const TIME_WIDTH_PT = SPLIT_WIDTH_PT - 4;
-const MARKED_TIME_WIDTH_PT = SPLIT_WIDTH_PT - FASTEST_MARK_PT;
+const MARKED_TIME_WIDTH_PT = TIME_WIDTH_PT - FASTEST_MARK_PT;
 const SWIMMER_WIDTH_PT = CELLS_WIDTH_PT / RELAY_LEGS - 2;
 
 /** A lone split is the final time, which is printed already. */
@@ -41,7 +41,7 @@ const times = (
 ];
 
 const splitCell = (sheet: Sheet, split: Split, swim: Swim) => [
-  line(sheet.labels.split(split), 'label', 'deep'),
+  line(sheet.splitLabel(split), 'label', 'deep'),
   ...times(sheet, split, swim),
 ];
 
@@ -49,7 +49,7 @@ function legCell(sheet: Sheet, split: Split, swim: Swim) {
   const {labels, t} = sheet;
   const stroke = t(`swim.${legStroke(swim.style, split.number - 1)}`);
   return compact([
-    line(`${labels.split(split)} · ${stroke}`, 'label', 'deep'),
+    line(`${sheet.splitLabel(split)} · ${stroke}`, 'label', 'deep'),
     split.swimmerId &&
       paragraph(
         labels.student(split.swimmerId),
