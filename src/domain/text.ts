@@ -1,11 +1,12 @@
 import {z} from 'zod';
 
-/** Pasted text carries zero-width spaces and direction marks that nobody can see. */
-const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+/** Pasted text carries zero-width spaces, direction marks and broken characters. */
+const STRAY =
+  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufffc\ufffd]/g;
 
 /** One line of text, however it was typed or pasted. */
 export const tidy = (text: string) =>
-  text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+  text.replace(STRAY, '').normalize('NFC').replace(/\s+/g, ' ').trim();
 
 /** Equal for names that differ only in case, spacing or Unicode form. */
 export const nameKey = (text: string) =>

@@ -6,8 +6,9 @@ import {NAME_LIMIT, optionalLine, tidy} from 'domain/text';
 
 export const LINK_SCHEME = 'lanetap://';
 export const MAX_LINK_STUDENTS = 100;
-export const MAX_LINK_LENGTH = 128 * 1024;
 
+const MAX_LINK_LENGTH = 128 * 1024;
+const BROKEN_CHARACTER = '\ufffd';
 const LINK_VERSION = 1;
 
 const sharedStudent = studentInput.omit({groupId: true}).extend({
@@ -45,28 +46,20 @@ export function buildLink(
 }
 
 /**
- * A payload may be broken over lines and followed by words, and both look like
- * base64url. It ends at the first break where it is whole: where the text so
- * far closes with a brace, and parses.
+ * Words after a link look like more of its base64url, and decode to noise, so
+ * the payload ends where its first brace closes.
  */
-function firstWholeJson(pieces: readonly string[]): unknown {
-  const joined = pieces.join('');
-  let end = 0;
-  for (const piece of pieces) {
-    end += piece.length;
-    const lastTwoQuartets = joined.slice(
-      Math.max(0, Math.ceil(end / 4) - 2) * 4,
-      end,
-    );
-    try {
-      if (end % 4 !== 1 && decode(lastTwoQuartets).trimEnd().endsWith('}')) {
-        return JSON.parse(decode(joined.slice(0, end)));
-      }
-    } catch {
-      // Cut inside a character or between students: read on.
+function leadingObject(text: string) {
+  let depth = 0;
+  for (const {0: token, index} of text.matchAll(
+    /[{}]|"[^"\\]*(\\.[^"\\]*)*"?/g,
+  )) {
+    depth += Number(token === '{') - Number(token === '}');
+    if (depth === 0) {
+      return text.slice(0, index + 1);
     }
   }
-  return undefined;
+  return '';
 }
 
 /** Finds a link in any text. Null if there is none, or it can't be trusted. */
@@ -74,12 +67,22 @@ export function readLink(text: string): SharedStudent[] | null {
   if (text.length > MAX_LINK_LENGTH) {
     return null;
   }
-  const plain = tidy(text.replace(/%[0-7][0-9a-f]/gi, decodeURIComponent));
-  const fragment = /import ?\/? ?#([\w+/ >-]+)/i.exec(plain)?.[1] ?? '';
-  return (
-    payload.safeParse(firstWholeJson(fragment.split(/[ >]+/))).data?.students ??
-    null
-  );
+  // Mail and messaging apps percent-encode, wrap lines and quote them with ">".
+  const unwrapped = tidy(
+    text.replace(/%[0-7][0-9a-f]/gi, decodeURIComponent),
+  ).replace(/[ >]/g, '');
+  const fragment = /import\/?#(e[\w+/-]+)/i.exec(unwrapped)?.[1] ?? '';
+  try {
+    // One character left over can only be noise, and would not decode.
+    const json = leadingObject(
+      decode(fragment.length % 4 === 1 ? fragment.slice(0, -1) : fragment),
+    );
+    return json.includes(BROKEN_CHARACTER)
+      ? null
+      : payload.parse(JSON.parse(json)).students;
+  } catch {
+    return null;
+  }
 }
 
 export const pastedLinkInput = z.object({
