@@ -25,16 +25,23 @@ const AGREEMENT_MS = 50;
 const wallLeadMs = (from: Reading, to: Reading) =>
   to.wallMs - from.wallMs - (to.uptimeMs - from.uptimeMs);
 
-function timePassed(from: Reading, to: Reading, presence: Presence) {
+/** `knownMs` is how much of the gap is certain, because a tap was recorded then. */
+function timePassed(
+  from: Reading,
+  to: Reading,
+  presence: Presence,
+  knownMs: number,
+) {
   const awakeMs = to.uptimeMs - from.uptimeMs;
   const wallMs = to.wallMs - from.wallMs;
   const leadMs = wallLeadMs(from, to);
   if (presence === 'foreground') {
     return {ms: awakeMs, exact: true};
   }
-  const bootFitsInGap = leadMs > AGREEMENT_MS && to.uptimeMs <= wallMs;
+  const leastIfRebootedMs = knownMs + to.uptimeMs;
+  const bootFitsInGap = leadMs > AGREEMENT_MS && leastIfRebootedMs <= wallMs;
   if (presence === 'relaunched' && (awakeMs < 0 || bootFitsInGap)) {
-    return {ms: Math.max(wallMs, to.uptimeMs), exact: false};
+    return {ms: Math.max(wallMs, leastIfRebootedMs), exact: false};
   }
   // A wall clock that ran ahead counted sleep; one that fell behind was set back.
   return leadMs > AGREEMENT_MS
@@ -64,10 +71,14 @@ export function createRaceClock(
 
   function reanchor(since: Presence, notBeforeMs = -Infinity) {
     const reading = read();
-    const {ms, exact} = timePassed(anchor, reading, since);
-    const lastKnownMs = Math.round(Math.max(anchor.epochMs, notBeforeMs));
-    anchor = {...reading, epochMs: Math.max(anchor.epochMs + ms, notBeforeMs)};
-    onAnchor({anchor, estimatedAfterMs: exact ? null : lastKnownMs});
+    const {epochMs} = anchor;
+    const knownMs = Math.max(0, notBeforeMs - epochMs);
+    const {ms, exact} = timePassed(anchor, reading, since, knownMs);
+    anchor = {...reading, epochMs: epochMs + Math.max(ms, knownMs)};
+    onAnchor({
+      anchor,
+      estimatedAfterMs: exact ? null : Math.round(epochMs + knownMs),
+    });
   }
 
   function atUptime(uptimeMs: number) {
