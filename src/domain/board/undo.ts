@@ -1,4 +1,4 @@
-import {changeLanes, changeRun, keptIn, madeIdle} from './lanes';
+import {changeLanes, changeRun, isRunning, keptIn, madeIdle} from './lanes';
 import type {Board, Lane, Step} from './model';
 
 /** Puts lanes back as they were. Their swimmers leave any lane they joined since. */
@@ -26,24 +26,27 @@ const runningAgain = changeRun(() => ({
 }));
 
 function reverse(board: Board, {kind, laneNumbers, before}: Step): Board {
-  // A lane that may be running again can't stay hidden.
-  const inView = (change: (lane: Lane) => Lane) =>
-    changeLanes(board, laneNumbers, lane => change({...lane, hidden: false}));
+  // A lane that is running again can't stay hidden.
+  const changeBack = (change: (lane: Lane) => Lane) =>
+    changeLanes(board, laneNumbers, lane => {
+      const changed = change(lane);
+      return isRunning(changed) ? {...changed, hidden: false} : changed;
+    });
 
   switch (kind) {
     case 'start':
     case 'generalStart':
-      return inView(madeIdle);
+      return changeBack(madeIdle);
     case 'lap':
-      return inView(
+      return changeBack(
         changeRun(run => ({lapEpochMs: run.lapEpochMs.slice(0, -1)})),
       );
     case 'stop':
     case 'generalStop':
-      return inView(runningAgain);
+      return changeBack(runningAgain);
     case 'removeSplit':
     case 'endAtLap':
-      return inView(changeRun(run => before?.run ?? run));
+      return changeBack(changeRun(run => before?.run ?? run));
     case 'reset':
       return restoreLanes(board, before ? [before] : []);
     case 'nextRepeat':
