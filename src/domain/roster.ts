@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import tinycolor from 'tinycolor2';
 import {z} from 'zod';
 
@@ -66,9 +67,10 @@ export const fullName = ({firstName, lastName}: Named) =>
 
 /** Returns a search over the students, whose results are in name order. */
 export function indexByName(students: readonly Student[]) {
-  const entries = students
-    .map(student => ({student, key: searchKey(fullName(student))}))
-    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key));
+  const entries = sortBy(
+    students.map(student => ({student, key: searchKey(fullName(student))})),
+    'key',
+  );
   return (query: string): Student[] => {
     const words = searchKey(query).split(/[ ,]+/);
     return entries

@@ -1,3 +1,7 @@
+import groupBy from 'lodash/groupBy';
+import mean from 'lodash/mean';
+import min from 'lodash/min';
+
 import type {Session, Swim} from './session';
 import {isFinished, totalMs} from './splits';
 import {truncateToHundredths} from './time';
@@ -5,6 +9,8 @@ import {truncateToHundredths} from './time';
 export interface SetRow {
   /** One student's swims of one stroke and distance, in repeat order. */
   swims: [Swim, ...Swim[]];
+  finished: Swim[];
+  fastest: Swim[];
   /** Over the finished swims; null when there is none. */
   bestMs: number | null;
   averageMs: number | null;
@@ -13,29 +19,19 @@ export interface SetRow {
 export const isSet = ({swims}: Pick<Session, 'swims'>) =>
   swims.some(swim => swim.repeat > 1);
 
-function groupSwims(swims: readonly Swim[], keyOf: (swim: Swim) => string) {
-  const groups = new Map<string, SetRow['swims']>();
-  for (const swim of swims) {
-    const group = groups.get(keyOf(swim));
-    if (group) {
-      group.push(swim);
-    } else {
-      groups.set(keyOf(swim), [swim]);
-    }
-  }
-  return [...groups.values()];
-}
+const groupSwims = (swims: readonly Swim[], keyOf: (swim: Swim) => string) =>
+  Object.values(groupBy(swims, keyOf)) as SetRow['swims'][];
 
 function summarise(swims: SetRow['swims']): SetRow {
-  const times = swims.filter(isFinished).map(totalMs);
-  if (times.length === 0) {
-    return {swims, bestMs: null, averageMs: null};
-  }
-  const sumMs = times.reduce((sum, ms) => sum + ms);
+  const finished = swims.filter(isFinished);
+  const times = finished.map(totalMs);
+  const bestMs = min(times) ?? null;
   return {
     swims,
-    bestMs: Math.min(...times),
-    averageMs: truncateToHundredths(sumMs / times.length),
+    finished,
+    fastest: finished.filter(swim => totalMs(swim) === bestMs),
+    bestMs,
+    averageMs: bestMs === null ? null : truncateToHundredths(mean(times)),
   };
 }
 

@@ -9,6 +9,11 @@ import type {Translate} from './index';
 
 export const APPROXIMATE_MARK = '≈';
 
+/** A time that stands for several swims is approximate if any of them is. */
+export const timeFrom = (swims: readonly Swim[], ms: number) =>
+  (swims.some(swim => swim.approximate) ? APPROXIMATE_MARK : '') +
+  formatTime(ms);
+
 /** Joins the parts that are there: "Lane 3 · 100 m Freestyle". */
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
@@ -60,7 +65,6 @@ export function createSwimLabels(
       ),
     split: ({distanceM, number}: Split) =>
       distanceM === null ? String(number) : metres(distanceM),
-    finalTime: (swim: Swim) =>
-      (swim.approximate ? APPROXIMATE_MARK : '') + formatTime(totalMs(swim)),
+    finalTime: (swim: Swim) => timeFrom([swim], totalMs(swim)),
   };
 }

@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import sortBy from 'lodash/sortBy';
 
 import {
   findLane,
@@ -60,10 +61,7 @@ export const selectStudentSearch = createSelector(
 /** In name order. */
 export const selectGroups = createSelector(
   [(state: RootState) => state.roster.groups],
-  groups =>
-    [...groups].sort((a, b) =>
-      searchKey(a.name).localeCompare(searchKey(b.name)),
-    ),
+  groups => sortBy(groups, ({name}) => searchKey(name)),
 );
 
 export const selectPools = (state: RootState) => state.pools.pools;

@@ -1,7 +1,6 @@
 import type {Swim} from 'domain/session';
-import {formatShortTime, formatTime} from 'domain/time';
+import {formatShortTime} from 'domain/time';
 import type {Translate} from 'i18n';
-import {APPROXIMATE_MARK} from 'i18n/swimLabels';
 import {PRINT_COLOURS} from 'theme/print';
 
 import {drawing, line, paragraph, row, stack, type Box} from './boxes';
@@ -32,11 +31,6 @@ export const placeDisc = (place: number, sizePt: number, style: TypeStyle) =>
     widthPt: sizePt,
     heightPt: sizePt,
   });
-
-/** A time that stands for several swims is approximate if any of them is. */
-export const timeFrom = (swims: readonly Swim[], ms: number) =>
-  (swims.some(swim => swim.approximate) ? APPROXIMATE_MARK : '') +
-  formatTime(ms);
 
 export const improvementText = (t: Translate, ms: number) =>
   `${t('document.personalBest')} −${formatShortTime(ms)}`;

@@ -4,9 +4,10 @@ import sumBy from 'lodash/sumBy';
 
 import {podiumOf, type PodiumStep, type RankedSwim} from 'domain/ranking';
 import type {Swim} from 'domain/session';
+import {timeFrom} from 'i18n/swimLabels';
 
 import {line, paragraph, row, space, stack, type Box} from './boxes';
-import {entrantName, placeDisc, timeFrom} from './marks';
+import {entrantName, placeDisc} from './marks';
 import {blocksUnder, type Block} from './paginate';
 import {CONTENT_WIDTH_PT} from './paper';
 import type {Sheet} from './sheet';

@@ -5,6 +5,7 @@ import uniq from 'lodash/uniq';
 import type {Swim} from 'domain/session';
 import {setRowsOf, type SetRow} from 'domain/sets';
 import {isFinished, pacePer100Ms, totalMs} from 'domain/splits';
+import {timeFrom} from 'i18n/swimLabels';
 
 import {line, paragraph, stack, type Box} from './boxes';
 import {sectionHeading} from './headings';
@@ -14,7 +15,6 @@ import {
   improvementText,
   laneChip,
   markedFastest,
-  timeFrom,
 } from './marks';
 import {blocksUnder, type Block} from './paginate';
 import type {Sheet} from './sheet';
@@ -45,16 +45,11 @@ export function repeatLabeller({t}: Sheet, swims: readonly Swim[]) {
 
 type Series = ReturnType<typeof seriesOf>;
 
-function seriesOf(setRow: SetRow) {
-  const finished = setRow.swims.filter(isFinished);
-  return {
-    ...setRow,
-    swim: setRow.swims[0],
-    count: setRow.swims.length,
-    finished,
-    fastest: finished.filter(swim => totalMs(swim) === setRow.bestMs),
-  };
-}
+const seriesOf = (setRow: SetRow) => ({
+  ...setRow,
+  swim: setRow.swims[0],
+  count: setRow.swims.length,
+});
 
 const averagePaceMs = ({finished: [swim], averageMs}: Series) =>
   swim && averageMs !== null

@@ -3,34 +3,28 @@ import {View} from 'react-native';
 
 import Text from 'components/Text';
 import {useTranslator} from 'context/translator';
+import type {Swim} from 'domain/session';
 import type {SetRow} from 'domain/sets';
-import {isFinished, totalMs} from 'domain/splits';
-import {formatTime} from 'domain/time';
-import {APPROXIMATE_MARK, dotted} from 'i18n/swimLabels';
+import {dotted, timeFrom} from 'i18n/swimLabels';
 import {useSwimLabels} from 'scenes/shared/useSwimLabels';
 import {layout} from 'theme/layout';
 
 import useStyles from './styles';
 
-function SetSummary({swims, bestMs, averageMs}: SetRow) {
+function SetSummary({swims, finished, fastest, bestMs, averageMs}: SetRow) {
   const styles = useStyles();
   const {t} = useTranslator();
   const labels = useSwimLabels();
   const [first] = swims;
-  const estimated = swims.filter(swim => swim.approximate && isFinished(swim));
 
-  const figure = (
-    name: 'best' | 'average',
-    ms: number | null,
-    approximate: boolean,
-  ) =>
+  const figure = (name: 'best' | 'average', ms: number | null, over: Swim[]) =>
     ms !== null && (
       <View style={styles.figures}>
         <Text variant="caption" tone="muted">
           {t(`swim.${name}`)}
         </Text>
         <Text variant="strong" tone="accent" testID={name}>
-          {(approximate ? APPROXIMATE_MARK : '') + formatTime(ms)}
+          {timeFrom(over, ms)}
         </Text>
       </View>
     );
@@ -48,12 +42,8 @@ function SetSummary({swims, bestMs, averageMs}: SetRow) {
           )}
         </Text>
       </View>
-      {figure(
-        'best',
-        bestMs,
-        estimated.some(swim => totalMs(swim) === bestMs),
-      )}
-      {figure('average', averageMs, estimated.length > 0)}
+      {figure('best', bestMs, fastest)}
+      {figure('average', averageMs, finished)}
     </View>
   );
 }

@@ -38,35 +38,32 @@ function SwimCard({
   const {t} = useTranslator();
   const labels = useSwimLabels();
   const splits = splitsOf(swim, poolLengthM);
+  const detail = dotted(
+    swim.team.length === 0 && t('swim.lane', {lane: swim.laneNumber}),
+    kind === 'heat' && labels.discipline(swim),
+    gapMs ? `+${formatShortTime(gapMs)}` : null,
+  );
   return (
     <View style={styles.card} testID={`swim-${swim.laneNumber}-${swim.repeat}`}>
       <View style={layout.row}>
+        {place !== null && (
+          <Badge testID="place" label={String(place)} solid={solids.primary} />
+        )}
+        {swim.status !== 'finished' && (
+          <Badge label={t(`swim.${swim.status}`)} solid={solids.stop} />
+        )}
         <View style={styles.summary}>
           <View style={styles.entrant}>
-            {place !== null && (
-              <Badge
-                testID="place"
-                label={String(place)}
-                solid={solids.primary}
-              />
-            )}
-            {swim.status !== 'finished' && (
-              <Badge label={t(`swim.${swim.status}`)} solid={solids.stop} />
-            )}
-            <View style={layout.fill}>
-              <Text variant="strong">
-                {kind === 'set'
-                  ? t('swim.repeat', {repeat: swim.repeat})
-                  : labels.entrant(swim)}
-              </Text>
+            <Text variant="strong">
+              {kind === 'set'
+                ? t('swim.repeat', {repeat: swim.repeat})
+                : labels.entrant(swim)}
+            </Text>
+            {detail !== '' && (
               <Text variant="caption" tone="muted">
-                {dotted(
-                  t('swim.lane', {lane: swim.laneNumber}),
-                  kind === 'heat' && labels.discipline(swim),
-                  gapMs ? `+${formatShortTime(gapMs)}` : null,
-                )}
+                {detail}
               </Text>
-            </View>
+            )}
           </View>
           <Text variant="title" testID="final-time">
             {labels.finalTime(swim)}

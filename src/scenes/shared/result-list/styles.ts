@@ -17,13 +17,7 @@ export default themedStyles(colours => ({
     alignItems: 'center',
     columnGap: spacing.xs,
   },
-  entrant: {
-    flexGrow: 1,
-    flexBasis: 140,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
+  entrant: {flexGrow: 1, flexBasis: 120},
   details: {
     gap: spacing.xs,
     paddingTop: spacing.xs,
