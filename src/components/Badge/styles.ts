@@ -5,11 +5,11 @@ import {radius, spacing} from 'theme/tokens';
 export default StyleSheet.create({
   badge: {
     justifyContent: 'center',
-    minWidth: 30,
+    minWidth: 28,
     maxWidth: '100%',
-    minHeight: 30,
+    minHeight: 28,
     paddingHorizontal: spacing.xs,
-    borderRadius: radius.sm,
+    borderRadius: radius.lg,
     borderWidth: 1,
   },
 });

@@ -13,6 +13,8 @@ export interface ChoiceProps<Value> {
   options: readonly {value: Value; label: string; colour?: string}[];
   value: Value;
   onChange(value: Value): void;
+  /** The most chips in a row, so that none is left alone on the last. */
+  columns?: 2 | 3;
 }
 
 /** One of several, as chips that wrap. */
@@ -21,6 +23,7 @@ export default function Choice<Value>({
   options,
   value,
   onChange,
+  columns,
 }: ChoiceProps<Value>) {
   const {solids} = usePalette();
   return (
@@ -34,7 +37,11 @@ export default function Choice<Value>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, painted(solid)]}>
+            style={[
+              styles.chip,
+              painted(solid),
+              columns && {minWidth: `${96 / columns}%`},
+            ]}>
             {option.colour !== undefined && (
               <View
                 style={[

@@ -3,22 +3,20 @@ import {useField, useForm} from 'react-final-form';
 import Choice, {type ChoiceProps} from 'components/Choice';
 import Labelled from 'components/Labelled';
 
-type Props<Value> = Pick<ChoiceProps<Value>, 'label' | 'options'> & {
+type Props<Value> = Pick<
+  ChoiceProps<Value>,
+  'label' | 'options' | 'columns'
+> & {
   name: string;
 };
 
-export default function ChoiceField<Value>({
-  name,
-  label,
-  options,
-}: Props<Value>) {
+export default function ChoiceField<Value>({name, ...choice}: Props<Value>) {
   const form = useForm();
   const {input} = useField<Value>(name, {allowNull: true});
   return (
-    <Labelled label={label}>
+    <Labelled label={choice.label}>
       <Choice
-        label={label}
-        options={options}
+        {...choice}
         value={input.value}
         onChange={value => form.change(name, value)}
       />

@@ -75,7 +75,7 @@ export function densityFor({width, height}: Size, laneCount: number) {
     digitSize,
     clockWidth,
     clockHeight,
-    nameWidth: stacked ? textWidth * 0.6 : textWidth - clockWidth,
+    nameWidth: stacked ? textWidth : textWidth - clockWidth,
     /** How far the system's text size may enlarge the small print. */
     maxTextScale: rowHeight >= 2 * TOUCH ? 1.3 : 1.1,
   };

@@ -9,6 +9,7 @@ function StrokePicker(props: {value: Stroke; onChange(style: Stroke): void}) {
   return (
     <Choice
       {...props}
+      columns={3}
       label={t('swim.style')}
       options={STROKES.map(value => ({value, label: t(`swim.${value}`)}))}
     />

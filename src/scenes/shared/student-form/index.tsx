@@ -41,6 +41,7 @@ function StudentForm({
         />
         <ChoiceField
           name="level"
+          columns={2}
           label={t('students.level')}
           options={LEVELS.map(value => ({
             value,
@@ -49,6 +50,7 @@ function StudentForm({
         />
         <ChoiceField<string | null>
           name="groupId"
+          columns={3}
           label={t('groups.group')}
           options={[
             {value: null, label: t('groups.none')},

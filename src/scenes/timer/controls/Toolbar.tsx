@@ -26,7 +26,7 @@ function Toolbar({sideways, onSave}: {sideways: boolean; onSave(): void}) {
   return (
     <View style={[styles.tools, sideways && styles.toolsSideways]}>
       <View style={[styles.tools, !sideways && layout.fill]}>
-        <UndoButton style={styles.undo} />
+        <UndoButton />
         <BoardButton
           testID="redo"
           trigger="lift"
@@ -48,7 +48,7 @@ function Toolbar({sideways, onSave}: {sideways: boolean; onSave(): void}) {
             label={t('timer.nextRepeat')}
             disabled={!canRepeat}
             onTap={() => dispatch(timerActions.nextRepeat())}
-            style={layout.fill}
+            style={styles.tool}
           />
         )}
         <BoardButton
@@ -59,7 +59,7 @@ function Toolbar({sideways, onSave}: {sideways: boolean; onSave(): void}) {
           label={t(isTraining ? 'timer.saveSession' : 'competition.results')}
           disabled={!saveable}
           onTap={onSave}
-          style={layout.fill}
+          style={styles.tool}
         />
       </View>
     </View>

@@ -1,6 +1,5 @@
 import Undo from 'lucide-react-native/icons/undo-2';
 import {memo, useRef} from 'react';
-import type {StyleProp, ViewStyle} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import BoardButton from 'components/BoardButton';
@@ -9,12 +8,12 @@ import {useAppSelector} from 'data/redux/hooks';
 import {selectBoard} from 'data/redux/selectors';
 import {timerActions} from 'data/redux/slices/timer';
 
-import {TOOL_FONT_SIZE} from './styles';
+import styles, {TOOL_FONT_SIZE} from './styles';
 
 /** Shorter than any two taps a coach means; longer than a wet finger's bounce. */
 const BOUNCE_MS = 120;
 
-function UndoButton({style}: {style: StyleProp<ViewStyle>}) {
+function UndoButton() {
   const {t} = useTranslator();
   const dispatch = useDispatch();
   const step = useAppSelector(state => selectBoard(state).steps.at(-1));
@@ -41,7 +40,7 @@ function UndoButton({style}: {style: StyleProp<ViewStyle>}) {
       }
       disabled={!step}
       onTap={undo}
-      style={style}
+      style={styles.tool}
     />
   );
 }

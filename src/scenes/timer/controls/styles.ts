@@ -10,5 +10,5 @@ export default StyleSheet.create({
   tools: {flexDirection: 'row', gap: spacing.xxs},
   toolsSideways: {flexDirection: 'column'},
   sessionTools: {width: '44%'},
-  undo: {flex: 1, paddingHorizontal: spacing.xxs},
+  tool: {flex: 1, paddingHorizontal: spacing.xxs},
 });

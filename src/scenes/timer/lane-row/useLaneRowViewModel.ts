@@ -31,8 +31,13 @@ export function useLaneRowViewModel(laneNumber: number, density: Density) {
   const swimmerId = team[legIndex] ?? studentId;
   const swimmer = students.get(swimmerId ?? '');
   const fullName = labels.student(swimmerId);
+  const discipline = event?.isRelay
+    ? `${legIndex + 1}/${RELAY_LEGS} ${t(`swim.${legStroke(style, legIndex)}Short`)}`
+    : `${distanceM} ${t(`swim.${style}Short`)}`;
+  const {stacked, nameWidth, nameSize, detailSize} = density;
+  const besideName = stacked ? (discipline.length * detailSize) / nameSize : 0;
   const isCrowded =
-    fullName.length > charactersThatFit(density.nameWidth, density.nameSize);
+    fullName.length + besideName > charactersThatFit(nameWidth, nameSize);
 
   return {
     run: lane.run,
@@ -44,9 +49,7 @@ export function useLaneRowViewModel(laneNumber: number, density: Density) {
       swimmer && isCrowded
         ? `${swimmer.firstName} ${[...swimmer.lastName][0]}.`
         : fullName,
-    discipline: event?.isRelay
-      ? `${legIndex + 1}/${RELAY_LEGS} ${t(`swim.${legStroke(style, legIndex)}Short`)}`
-      : `${distanceM} ${t(`swim.${style}Short`)}`,
+    discipline,
     laps: lane.run ? lapsOf(measuredMs(lane.run)) : [],
     repeat:
       previous &&
