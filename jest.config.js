@@ -15,6 +15,12 @@ module.exports = {
   maxWorkers: '50%',
   projects: [
     {
+      displayName: 'browser',
+      testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/browser/support/globalSetup.js',
+      globalTeardown: '<rootDir>/test/browser/support/globalTeardown.js',
+    },
+    {
       displayName: 'unit',
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
     },

@@ -1,11 +1,16 @@
 import path from 'node:path';
 
 import {transformAsync} from '@babel/core';
-import {defineConfig, type Plugin} from 'vite';
-
-import {pdfRenderer} from '../pdf/vitePlugin';
+import {defineConfig, runnerImport, type Plugin} from 'vite';
 
 const PROJECT = path.resolve(import.meta.dirname, '../..');
+
+// Node can't load TypeScript by itself, and Vite warns of a config that needs it to.
+const {
+  module: {pdfRenderer},
+} = await runnerImport<typeof import('../pdf/vitePlugin')>(
+  path.join(PROJECT, 'dev/pdf/vitePlugin.ts'),
+);
 
 const SOURCES = ['.mjs', '.js', '.ts', '.tsx'];
 const extensions = [...SOURCES.map(source => '.web' + source), ...SOURCES];
@@ -16,7 +21,7 @@ const worklets: Plugin = {
   transform: {
     filter: {
       id: {include: /\.(m?js|tsx?)$/, exclude: /\/\.vite\//},
-      code: /worklet|reanimated|gesture-handler/,
+      code: /['"]worklet['"]|worklets|reanimated|gesture-handler/,
     },
     async handler(code, filename) {
       const result = await transformAsync(code, {
@@ -63,6 +68,9 @@ export default defineConfig(({mode}) => {
       emptyOutDir: true,
       // One bundle, as on a phone.
       chunkSizeWarningLimit: Infinity,
+      rolldownOptions: {
+        checks: {bundlerTimings: false, moduleLevelDirective: false},
+      },
     },
   };
 });
