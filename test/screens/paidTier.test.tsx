@@ -128,10 +128,12 @@ test('a subscription that has ended locks the export on the next return', async 
 });
 
 describe('an export', () => {
-  let documents, shareSheet;
+  let documents, shareSheet, setForeground;
 
   beforeEach(async () => {
-    ({documents, shareSheet} = await openApp('pro=1&sessions=1&students=6'));
+    ({documents, shareSheet, setForeground} = await openApp(
+      'pro=1&sessions=1&students=6',
+    ));
     await openSession();
   });
 
@@ -152,6 +154,14 @@ describe('an export', () => {
     await pressId('export-pdf');
     see('The export failed: No space left');
     await expectRetryToShare();
+  });
+
+  test('whose share target never answers ends on returning to the app', async () => {
+    shareSheet.shareFile.mockImplementationOnce(forever);
+    await pressId('export-csv');
+    act(() => setForeground(true));
+    await wait();
+    expect(screen.getByTestId('export-csv')).toBeEnabled();
   });
 
   test('that hangs shows progress, holds back a second, and times out', async () => {

@@ -33,6 +33,7 @@ async function openStudents(scene) {
 
 test('the form shows errors beside the field, keeps what was typed, and asks before dropping it', async () => {
   await openStudents();
+  jest.replaceProperty(Platform, 'OS', 'android');
   see('No students yet');
   await press('Add student');
   type('First name', 'a'.repeat(41));
@@ -232,4 +233,12 @@ describe('importing', () => {
     see('This link is invalid');
     expect(device.disk.writes).toEqual([]);
   });
+});
+
+test('on iOS a sheet over a sheet uses no native modal, which would freeze on closing', async () => {
+  await openApp();
+  await pressId('lane-1-setup');
+  await press('Add student');
+  see('First name');
+  expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
 });

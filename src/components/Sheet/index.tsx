@@ -1,14 +1,14 @@
 import X from 'lucide-react-native/icons/x';
-import {memo, useContext, type ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, View} from 'react-native';
+import {memo, type ReactNode} from 'react';
+import {KeyboardAvoidingView, Pressable, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import IconButton from 'components/IconButton';
 import Text from 'components/Text';
-import {InViewContext} from 'context/inView';
 import {useTranslator} from 'context/translator';
 import {layout} from 'theme/layout';
 
+import SheetWindow from './SheetWindow';
 import useStyles from './styles';
 
 interface Props {
@@ -28,15 +28,11 @@ function Sheet({title, onClose, actions, footer, fullHeight, children}: Props) {
   const {t} = useTranslator();
   const {top, bottom} = useSafeAreaInsets();
   return (
-    <Modal
-      visible={useContext(InViewContext)}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+    <SheetWindow label={title} onBack={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={styles.stage}>
         <View
           style={[
             styles.sheet,
@@ -60,7 +56,7 @@ function Sheet({title, onClose, actions, footer, fullHeight, children}: Props) {
           style={[styles.outside, !fullHeight && layout.grow, {marginTop: top}]}
         />
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetWindow>
   );
 }
 

@@ -1,8 +1,12 @@
 import type {SagaIterator} from 'redux-saga';
-import {call, put, take} from 'redux-saga/effects';
+import {call, put, race, take} from 'redux-saga/effects';
 
 import {createRequest, serve} from 'data/redux/requests';
-import {currentState, type Environment} from 'data/redux/sagas/environment';
+import {
+  currentState,
+  isReturn,
+  type Environment,
+} from 'data/redux/sagas/environment';
 import {
   selectSessions,
   selectStudentsById,
@@ -79,7 +83,8 @@ export function* exportSaga({
       const file: ExportedFile = yield within(TIMEOUT_MS, () =>
         makeFile(documents, source, format),
       );
-      yield call(() => shareSheet.shareFile(file));
+      // Some share targets never report back, so returning to the app ends it too.
+      yield race([call(() => shareSheet.shareFile(file)), take(isReturn)]);
       return null;
     } finally {
       yield put(statusActions.setExporting(null));

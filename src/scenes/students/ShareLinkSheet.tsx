@@ -1,9 +1,8 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share-2';
-import {memo, useState} from 'react';
+import {memo} from 'react';
 
 import Button from 'components/Button';
-import Notice from 'components/Notice';
 import ScrollBody from 'components/ScrollBody';
 import Sheet from 'components/Sheet';
 import Text from 'components/Text';
@@ -27,16 +26,13 @@ function ShareLinkSheet({studentIds, onShared, onClose}: Props) {
     studentIds.has(id),
   );
   const groups = useAppSelector(selectGroups);
-  const [failed, setFailed] = useState(false);
 
-  async function send(deliver: (link: string) => Promise<void>) {
-    try {
-      await deliver(buildLink(students, groups));
-      onClose();
-      onShared();
-    } catch {
-      setFailed(true);
-    }
+  function send(deliver: (link: string) => Promise<void>) {
+    // First, because on iOS this sheet would cover the system's.
+    onClose();
+    deliver(buildLink(students, groups)).then(onShared, () =>
+      toast('sharing.failed'),
+    );
   }
 
   const copy = (link: string) =>
@@ -48,7 +44,7 @@ function ShareLinkSheet({studentIds, onShared, onClose}: Props) {
       onClose={onClose}>
       <ScrollBody>
         <Text>{t('sharing.privacy')}</Text>
-        {failed && <Notice message={t('sharing.failed')} />}
+
         <Button
           tone="primary"
           icon={Share}
