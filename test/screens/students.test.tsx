@@ -32,8 +32,8 @@ async function openStudents(scene) {
 }
 
 test('the form shows errors beside the field, keeps what was typed, and asks before dropping it', async () => {
-  await openStudents();
   jest.replaceProperty(Platform, 'OS', 'android');
+  await openStudents();
   see('No students yet');
   await press('Add student');
   type('First name', 'a'.repeat(41));

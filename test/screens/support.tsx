@@ -9,7 +9,7 @@ const insets = {top: 0, right: 0, bottom: 0, left: 0};
 
 let device;
 
-export const wait = (ms = 20) => act(() => jest.advanceTimersByTimeAsync(ms));
+export const wait = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Launches the whole app on a device, or on a new one with the given scene. */
 export async function openApp(deviceOrScene = '', overrides) {

@@ -7,7 +7,7 @@ import {subscriptionSaga} from 'features/subscription/saga';
 let tapCount = 0;
 
 /** Lets promises, and timers due within `ms`, run. Needs Jest's fake timers. */
-export const settle = (ms = 5) => jest.advanceTimersByTimeAsync(ms);
+export const settle = (ms = 100) => jest.advanceTimersByTimeAsync(ms);
 
 /** The app without its screens, launched on a fake device. */
 export async function launchStore(device, overrides) {
@@ -24,10 +24,10 @@ export async function launchStore(device, overrides) {
   }
 
   /** Undefined while the request is unanswered. */
-  async function request(kind, input, waitMs) {
+  async function request(kind, input) {
     const reply = jest.fn();
     store.dispatch(kind({input, reply}));
-    await settle(waitMs);
+    await settle();
     return reply.mock.lastCall?.[0];
   }
 

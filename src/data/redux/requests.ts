@@ -20,18 +20,24 @@ export const createRequest = <Input, Answer>(
 /**
  * Answers each request with what `work` returns, or `onFailure` if it throws.
  * They are taken in turn, so a double tap can't run the same work twice at once.
+ * `afterwards` is part of the turn, but the screen doesn't wait for it.
  */
 export const serve = <Input, Answer>(
   request: Request<Input, Answer>,
   work: (input: Input) => SagaIterator<Answer>,
   onFailure: (error: unknown) => Answer,
+  afterwards?: (answer: Answer) => SagaIterator,
 ) =>
   fork(function* (): SagaIterator {
     const queue = yield actionChannel(request.type);
     while (true) {
       const {payload}: ReturnType<typeof request> = yield take(queue);
       try {
-        payload.reply(yield call(work, payload.input));
+        const answer: Answer = yield call(work, payload.input);
+        payload.reply(answer);
+        if (afterwards) {
+          yield call(afterwards, answer);
+        }
       } catch (error) {
         payload.reply(onFailure(error));
       }

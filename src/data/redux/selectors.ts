@@ -6,6 +6,7 @@ import {
   hasUnsavedTimes,
   isRunning,
   numbersOf,
+  statusOf,
 } from 'domain/board/lanes';
 import {newLane} from 'domain/board/model';
 import {pendingSwims} from 'domain/board/results';
@@ -31,6 +32,9 @@ const DEPARTED_LANE = newLane(0, FIRST_POOL.lengthM);
 
 export const selectLane = (state: RootState, laneNumber: number) =>
   findLane(selectBoard(state), laneNumber) ?? DEPARTED_LANE;
+
+export const selectLaneStatus = (state: RootState, laneNumber: number) =>
+  statusOf(selectLane(state, laneNumber));
 
 export const selectVisibleLaneNumbers = (state: RootState) =>
   numbersOf(selectBoard(state).lanes.filter(lane => !lane.hidden));

@@ -10,7 +10,7 @@ export const isRunning = (
 export const isStopped = (lane: Lane): lane is StoppedLane =>
   typeof lane.run?.stopEpochMs === 'number';
 
-export type LaneStatus = 'idle' | 'running' | 'stopped';
+type LaneStatus = 'idle' | 'running' | 'stopped';
 
 export function statusOf(lane: Lane): LaneStatus {
   if (isIdle(lane)) {

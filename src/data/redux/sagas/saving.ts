@@ -1,5 +1,5 @@
 import type {SagaIterator} from 'redux-saga';
-import {call, put} from 'redux-saga/effects';
+import {call, delay, put} from 'redux-saga/effects';
 import {v4 as uuid} from 'uuid';
 
 import type {Opened} from 'data/redux/persistence/envelope';
@@ -22,6 +22,9 @@ import {
 import type {Session, SessionText} from 'domain/session';
 
 import {currentState, type Environment} from './environment';
+
+/** The session is shown first, and the lanes redraw behind it. */
+const CLEAR_AFTER_MS = 60;
 
 type SaveAnswer =
   | {sessionId: string}
@@ -66,8 +69,15 @@ function* save(
   yield call(persistence.written, 'timer');
   yield call(writeSession, storage, session);
   yield put(historyActions.stored(session));
-  yield put(timerActions.saveLanded(pendingSave));
   return {sessionId: session.id};
+}
+
+function* clearSavedLanes(answer: SaveAnswer): SagaIterator {
+  const {pendingSave} = (yield* currentState()).timer;
+  if ('sessionId' in answer && pendingSave) {
+    yield delay(CLEAR_AFTER_MS);
+    yield put(timerActions.saveLanded(pendingSave));
+  }
 }
 
 export function* finishInterruptedSave({
@@ -89,5 +99,6 @@ export function* savingSaga(environment: Environment): SagaIterator {
     saveBoard,
     text => save(environment, text),
     (): SaveAnswer => ({failure: 'saveFailed'}),
+    clearSavedLanes,
   );
 }

@@ -23,8 +23,8 @@ interface Props {
   renderAction(swim: Swim): ReactNode;
 }
 
-/** About two screens of splits, so that a long race opens as quickly as a short one. */
-const SPLITS_PER_BATCH = 60;
+/** About a screenful of splits, so that a long race opens as quickly as a short one. */
+const SPLITS_PER_BATCH = 30;
 
 const unranked = (swim: Swim) => ({swim, place: null, gapMs: null});
 

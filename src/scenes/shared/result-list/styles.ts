@@ -1,6 +1,6 @@
 import {themedStyles} from 'context/palette';
 import {centred, panel} from 'theme/layout';
-import {radius, spacing} from 'theme/tokens';
+import {radius, spacing, typography} from 'theme/tokens';
 
 export default themedStyles(colours => ({
   card: {
@@ -26,7 +26,9 @@ export default themedStyles(colours => ({
     borderColor: colours.line,
   },
   grid: {flexDirection: 'row', flexWrap: 'wrap'},
-  split: {minWidth: 70},
+  split: {...typography.label, minWidth: 70, color: colours.text},
+  splitLabel: {...typography.caption, color: colours.accent},
+  splitLap: {...typography.caption, color: colours.muted},
   figures: {alignItems: 'flex-end'},
   set: {
     flexDirection: 'row',

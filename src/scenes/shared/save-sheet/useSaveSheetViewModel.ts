@@ -30,6 +30,7 @@ export function useSaveSheetViewModel(close: () => void) {
     if ('failure' in answer) {
       return t(`timer.${answer.failure}`);
     }
+    close();
     // Back from the session leads to the Timer, not to the Results of an empty board.
     navigation.dispatch(openTab('Timer'));
     navigation.navigate('SessionDetail', answer);

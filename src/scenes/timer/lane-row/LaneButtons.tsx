@@ -3,20 +3,21 @@ import {memo} from 'react';
 
 import BoardButton from 'components/BoardButton';
 import {useTranslator} from 'context/translator';
-import type {LaneStatus} from 'domain/board/lanes';
+import {useAppSelector} from 'data/redux/hooks';
+import {selectLaneStatus} from 'data/redux/selectors';
 import {fontSizeToFit, type Density} from 'scenes/timer/density';
 import {useTaps} from 'scenes/timer/useTaps';
 
 interface Props {
   laneNumber: number;
-  status: LaneStatus;
   density: Density;
 }
 
 /** Two buttons that never move: Stop turns into Reset, and Start into Lap. */
-function LaneButtons({laneNumber, status, density}: Props) {
+function LaneButtons({laneNumber, density}: Props) {
   const {t} = useTranslator();
   const taps = useTaps();
+  const status = useAppSelector(state => selectLaneStatus(state, laneNumber));
   const {stopWidth, lapWidth, buttonGap, rowHeight, scrolls} = density;
   const small = status === 'stopped' ? 'reset' : 'stop';
   const large = status === 'idle' ? 'start' : 'lap';

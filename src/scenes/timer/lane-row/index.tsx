@@ -6,9 +6,6 @@ import Animated from 'react-native-reanimated';
 import {useReorderableDrag} from 'react-native-reorderable-list';
 
 import {usePalette} from 'context/palette';
-import {useAppSelector} from 'data/redux/hooks';
-import {selectLane} from 'data/redux/selectors';
-import {statusOf} from 'domain/board/lanes';
 import type {Density} from 'scenes/timer/density';
 
 import LaneButtons from './LaneButtons';
@@ -29,13 +26,9 @@ interface Props extends LaneOpeners {
 function LaneRow({laneNumber, density, onOpenSetup, onOpenLaps}: Props) {
   const styles = useStyles();
   const colours = usePalette();
-  const status = useAppSelector(state =>
-    statusOf(selectLane(state, laneNumber)),
-  );
   const lift = useReorderableDrag();
   const {gesture, slide, reveal, unlessSwiped} = useSwipeToHide(
     laneNumber,
-    status,
     density.buttonsFrom,
   );
 
@@ -59,7 +52,7 @@ function LaneRow({laneNumber, density, onOpenSetup, onOpenLaps}: Props) {
           />
           <LaneButtons
             laneNumber={laneNumber}
-            status={status}
+
             density={density}
           />
         </Animated.View>

@@ -1,3 +1,4 @@
+import {lruMemoize} from '@reduxjs/toolkit';
 import {useEffect, useMemo} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {
@@ -7,27 +8,33 @@ import {
 } from 'react-native-reanimated';
 import {useIsActive} from 'react-native-reorderable-list';
 import {scheduleOnRN} from 'react-native-worklets';
-import {useDispatch} from 'react-redux';
+import {useStore} from 'react-redux';
 
+import type {RootState} from 'data/redux/reducer';
+import {selectLaneStatus} from 'data/redux/selectors';
 import {timerActions} from 'data/redux/slices/timer';
-import type {LaneStatus} from 'domain/board/lanes';
 
 const SWIPE_FROM = 12;
 const HIDE_FROM = 80;
 
 /** `buttonsFrom` is where, across the row, Stop and Lap begin. */
-export function useSwipeToHide(
-  laneNumber: number,
-  status: LaneStatus,
-  buttonsFrom: number,
-) {
-  const dispatch = useDispatch();
+export function useSwipeToHide(laneNumber: number, buttonsFrom: number) {
+  const {dispatch, getState, subscribe} = useStore<RootState>();
   const isLifted = useIsActive();
+  const status = selectLaneStatus(getState(), laneNumber);
   const row = useSharedValue({status, isLifted});
   const touch = useSharedValue({x: 0, y: 0, status, swiped: false});
   const offset = useSharedValue(0);
 
-  useEffect(() => row.set({status, isLifted}), [row, status, isLifted]);
+  // Straight from the store: a render would set the gesture up again in every lane.
+  useEffect(() => {
+    const publish = lruMemoize((latest: typeof status) =>
+      row.set({status: latest, isLifted}),
+    );
+    const follow = () => publish(selectLaneStatus(getState(), laneNumber));
+    follow();
+    return subscribe(follow);
+  }, [getState, subscribe, laneNumber, row, isLifted]);
 
   const gesture = useMemo(() => {
     const hide = (wasIdle: boolean) =>
