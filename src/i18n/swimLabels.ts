@@ -18,8 +18,6 @@ export const timeFrom = (swims: readonly Swim[], ms: number) =>
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
 
-export type SwimLabels = ReturnType<typeof createSwimLabels>;
-
 /** How screens, PDFs and CSVs all name the parts of a swim. */
 export function createSwimLabels(
   t: Translate,

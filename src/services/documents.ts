@@ -11,6 +11,8 @@ export interface PdfRequest {
   /** ASCII, without an extension. */
   baseName: string;
   paper: {widthPt: number; heightPt: number};
+  /** What shows wherever the page paints nothing. */
+  paperColour: string;
 }
 
 /** Makes files for the share sheet, clearing earlier ones away as it goes. */

@@ -16,11 +16,6 @@ export const layout = StyleSheet.create({
   },
   stack: {gap: spacing.xs},
   sections: {gap: spacing.sm},
-  filters: {
-    gap: spacing.xs,
-    paddingTop: spacing.sm,
-    paddingHorizontal: spacing.sm,
-  },
   list: {gap: spacing.xs, padding: spacing.sm, flexGrow: 1},
   form: {gap: spacing.md, padding: spacing.md},
 });

@@ -8,6 +8,9 @@ export const breakpoints = {medium: 600, expanded: 960};
 /** The least size of anything that can be tapped, each way. */
 export const TOUCH = 44;
 
+/** How far the system's text size may enlarge a label whose box can't grow. */
+export const TIGHT_TEXT_SCALE = 1.1;
+
 /** Each name is both the file's and the PostScript name, as the two platforms need. */
 export const fonts = {
   medium: 'Nunito-Medium',

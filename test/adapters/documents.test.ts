@@ -8,6 +8,7 @@ const REQUEST = {
   html: '<p>Results</p>',
   baseName: 'Lanetap-2027-01-07-morning-set',
   paper: {widthPt: 595, heightPt: 842},
+  paperColour: '#FFFFFF',
 };
 
 let sandbox;

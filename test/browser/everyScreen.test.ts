@@ -15,7 +15,8 @@ const shown = selector =>
   `[...document.querySelectorAll('${selector}')].filter(node => node.checkVisibility())`;
 
 const BAD_TEXT = `${shown('div[dir=auto]')}
-  .filter(node => node.scrollWidth > node.clientWidth + 1 || /\\[missing|undefined|%\\{/.test(node.textContent))
+  .filter(node => node.scrollWidth > node.clientWidth + 1 || node.scrollHeight > node.clientHeight * 1.25 ||
+    /\\[missing|undefined|%\\{/.test(node.textContent))
   .map(node => 'clipped or untranslated: ' + node.textContent)`;
 
 const SMALL_TARGETS = `${shown('button, a, input, [role=radio], [role=checkbox], [role=switch]')}

@@ -6,6 +6,7 @@ import Text from 'components/Text';
 import {usePalette} from 'context/palette';
 import {painted} from 'theme/layout';
 import type {Palette} from 'theme/palettes';
+import {TIGHT_TEXT_SCALE} from 'theme/tokens';
 
 import styles from './styles';
 import {useFingers, type OnTap, type Trigger} from './useFingers';
@@ -15,8 +16,6 @@ interface Props {
   onTap: OnTap;
   tone: keyof Palette['solids'];
   fontSize: number;
-  /** How far the system's text size may enlarge the label, in a box that can't grow. */
-  maxTextScale?: number;
   label?: string;
   icon?: LucideIcon;
   spokenLabel?: string;
@@ -30,7 +29,6 @@ function BoardButton({
   onTap,
   tone,
   fontSize,
-  maxTextScale = 1.1,
   label,
   icon: Icon,
   spokenLabel,
@@ -63,7 +61,8 @@ function BoardButton({
           <Text
             variant="heading"
             centred
-            maxFontSizeMultiplier={maxTextScale}
+            numberOfLines={2}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
             style={[
               styles.label,
               {color: solid.ink, fontSize, lineHeight: fontSize * 1.25},

@@ -9,7 +9,7 @@ import {settingsSlice} from './slices/settings';
 import {statusSlice} from './slices/status';
 import {timerSlice} from './slices/timer';
 
-export type Persist = <State extends object>(
+type Persist = <State extends object>(
   reducer: Reducer<State>,
   format: formats.SliceFormat<State>,
 ) => Reducer<State>;

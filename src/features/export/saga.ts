@@ -17,6 +17,7 @@ import {statusActions} from 'data/redux/slices/status';
 import {TimeoutError, within} from 'data/redux/timeout';
 import type {Session} from 'domain/session';
 import type {Documents, ExportedFile} from 'services/documents';
+import {PRINT_COLOURS} from 'theme/print';
 import {fonts} from 'theme/tokens';
 
 import {sessionCsv} from './csv';
@@ -60,6 +61,7 @@ async function makeFile(
   return documents.renderPdf({
     ...sessionPdf(source, {medium, bold, black}),
     baseName,
+    paperColour: PRINT_COLOURS.paper,
   });
 }
 

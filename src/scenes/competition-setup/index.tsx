@@ -1,4 +1,5 @@
 import {memo} from 'react';
+import {View} from 'react-native';
 
 import Button from 'components/Button';
 import Notice from 'components/Notice';
@@ -8,6 +9,7 @@ import TextField from 'components/TextField';
 import {useTranslator} from 'context/translator';
 import {eventInput} from 'domain/session';
 import Screen from 'scenes/shared/screen';
+import {layout} from 'theme/layout';
 
 import EventFields from './EventFields';
 import LeaveGuard from './LeaveGuard';
@@ -25,7 +27,7 @@ function CompetitionSetup() {
         <Screen
           title={t('swim.competition')}
           footer={
-            <>
+            <View style={layout.stack}>
               {failure !== undefined && <Notice message={failure} />}
               <Button
                 testID="event-confirm"
@@ -33,7 +35,7 @@ function CompetitionSetup() {
                 label={t('competition.confirm')}
                 onPress={submit}
               />
-            </>
+            </View>
           }>
           <ScrollBody>
             <TextField

@@ -38,34 +38,36 @@ function History() {
     </EmptyState>
   );
 
+  const filters = (
+    <View style={layout.stack}>
+      <FilterRow
+        label={t('timer.sessionType')}
+        allLabel={t('history.allTypes')}
+        options={SESSION_TYPES.map(value => ({
+          value,
+          label: t(`swim.${value}`),
+        }))}
+        value={model.type}
+        onChange={model.setType}
+      />
+      {model.poolOptions.length > 1 && (
+        <FilterRow
+          label={t('pools.pool')}
+          allLabel={t('history.allPools')}
+          options={model.poolOptions}
+          value={model.poolId}
+          onChange={model.setPoolId}
+        />
+      )}
+    </View>
+  );
+
   return (
     <Screen title={t('common.history')} actions={<SettingsButton />}>
-      {model.hasSessions && (
-        <View style={layout.filters}>
-          <FilterRow
-            label={t('timer.sessionType')}
-            allLabel={t('history.allTypes')}
-            options={SESSION_TYPES.map(value => ({
-              value,
-              label: t(`swim.${value}`),
-            }))}
-            value={model.type}
-            onChange={model.setType}
-          />
-          {model.poolOptions.length > 1 && (
-            <FilterRow
-              label={t('pools.pool')}
-              allLabel={t('history.allPools')}
-              options={model.poolOptions}
-              value={model.poolId}
-              onChange={model.setPoolId}
-            />
-          )}
-        </View>
-      )}
       <FlatList
         data={model.sessions}
         contentContainerStyle={layout.list}
+        ListHeaderComponent={model.hasSessions ? filters : null}
         ListEmptyComponent={model.loaded ? whenEmpty : null}
         ListFooterComponent={model.loaded ? null : <Loading />}
         renderItem={({item}) => <SessionRow session={item} />}

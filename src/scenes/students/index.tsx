@@ -92,15 +92,6 @@ function Students() {
 
   return (
     <Screen {...frame}>
-      {model.hasStudents && (
-        <View style={layout.filters}>
-          <SearchField
-            label={t('students.search')}
-            value={model.query}
-            onChange={model.setQuery}
-          />
-        </View>
-      )}
       <FlatList
         data={model.rows}
         extraData={selection.ids}
@@ -109,16 +100,23 @@ function Students() {
         contentContainerStyle={layout.list}
         ListHeaderComponent={
           model.hasStudents ? (
-            <FilterRow
-              label={t('students.level')}
-              allLabel={t('students.allLevels')}
-              options={LEVELS.map(value => ({
-                value,
-                label: t(`students.${value}`),
-              }))}
-              value={model.level}
-              onChange={model.setLevel}
-            />
+            <View style={layout.stack}>
+              <SearchField
+                label={t('students.search')}
+                value={model.query}
+                onChange={model.setQuery}
+              />
+              <FilterRow
+                label={t('students.level')}
+                allLabel={t('students.allLevels')}
+                options={LEVELS.map(value => ({
+                  value,
+                  label: t(`students.${value}`),
+                }))}
+                value={model.level}
+                onChange={model.setLevel}
+              />
+            </View>
           ) : null
         }
         ListEmptyComponent={

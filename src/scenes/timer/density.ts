@@ -8,7 +8,7 @@ const MIN_PITCH = TOUCH + 1;
 const SCROLLING_PITCH = TOUCH + spacing.xxs;
 const MAX_PITCH = 240;
 /** From here there is room for the name above the clock, which can then grow. */
-const STACKED_FROM = 66;
+const STACKED_FROM = 60;
 
 const clamp = (min: number, value: number, max: number) =>
   Math.floor(Math.max(min, Math.min(value, max)));
@@ -30,7 +30,11 @@ export const generalButtonHeight = (deckHeight: number, laneCount: number) =>
 export type Density = ReturnType<typeof densityFor>;
 
 /** Every size in a lane's row, from the room there is and the lanes that share it. */
-export function densityFor({width, height}: Size, laneCount: number) {
+export function densityFor(
+  {width, height}: Size,
+  laneCount: number,
+  systemTextScale: number,
+) {
   const share = height / Math.max(laneCount, 1);
   const scrolls = share < MIN_PITCH;
   const pitch = scrolls ? SCROLLING_PITCH : clamp(MIN_PITCH, share, MAX_PITCH);
@@ -38,26 +42,28 @@ export function densityFor({width, height}: Size, laneCount: number) {
   const isCompact = width < breakpoints.medium;
   const stacked = isCompact && rowHeight >= STACKED_FROM;
 
-  const numberWidth = clamp(26, Math.min(rowHeight * 0.6, width * 0.08), 72);
-  const stopWidth = clamp(
-    TOUCH,
-    Math.min(width * 0.145, width * 0.09 + rowHeight * 0.16),
-    130,
-  );
+  const numberWidth = clamp(26, width * (stacked ? 0.08 : 0.06), 72);
+  const stopWidth = clamp(TOUCH, width * (stacked ? 0.14 : 0.11), 130);
   const lapWidth = Math.round(stopWidth * 1.6);
   const buttonGap = clamp(10, width * 0.025, 24);
   const buttonsFrom = width - stopWidth - buttonGap - lapWidth;
   const textWidth = buttonsFrom - numberWidth - spacing.sm;
 
-  const textRoom = Math.min(rowHeight, width / 4);
-  const nameSize = clamp(14, textRoom * (stacked ? 0.18 : 0.28), 24);
-  const detailSize = clamp(11, nameSize * 0.82, 18);
-  const clockHeight = rowHeight - (stacked ? Math.round(nameSize * 1.5) : 0);
+  // Small print follows the system's text size only as far as the row has room.
+  const textScale = Math.min(
+    systemTextScale,
+    1.3,
+    Math.max(1, rowHeight / STACKED_FROM),
+  );
+  const textRoom = Math.min(rowHeight, width / 4) * (isCompact ? 0.18 : 0.28);
+  const nameSize = Math.round(clamp(14, textRoom, 24) * textScale);
+  const detailSize = Math.round(nameSize * 0.8);
+  const clockHeight = rowHeight - (stacked ? Math.round(nameSize * 1.4) : 0);
   const clockWidth = stacked
     ? textWidth
     : Math.floor(textWidth * (isCompact ? 0.52 : 0.6));
   const digitSize = Math.floor(
-    Math.min(clockWidth / CLOCK_EMS, (clockHeight - detailSize * 1.5) / 1.1),
+    Math.min(clockWidth / CLOCK_EMS, (clockHeight - detailSize * 1.35) / 1.1),
   );
 
   return {
@@ -76,7 +82,5 @@ export function densityFor({width, height}: Size, laneCount: number) {
     clockWidth,
     clockHeight,
     nameWidth: stacked ? textWidth : textWidth - clockWidth,
-    /** How far the system's text size may enlarge the small print. */
-    maxTextScale: rowHeight >= 2 * TOUCH ? 1.3 : 1.1,
   };
 }

@@ -8,9 +8,6 @@ import type {Documents, ExportedFile} from 'services/documents';
 /** Android's share sheet can serve files only from the cache. */
 const CACHE = RNFS.CachesDirectoryPath;
 
-// eslint-disable-next-line no-restricted-syntax -- Paper has no theme.
-const PAPER_WHITE = '#FFFFFF';
-
 /** This also takes the empty files that failed renders leave on Android. */
 async function removeEarlierExports() {
   const cached = await RNFS.readDir(CACHE);
@@ -39,7 +36,7 @@ export const deviceDocuments: Documents = {
       ? RNFS.readFile(`${RNFS.MainBundlePath}/${name}.ttf`, 'base64')
       : RNFS.readFileAssets(`fonts/${name}.ttf`, 'base64'),
 
-  renderPdf: ({html, baseName, paper}) =>
+  renderPdf: ({html, baseName, paper, paperColour}) =>
     exportFile(`${baseName}.pdf`, 'application/pdf', async path => {
       const {filePath} = await generatePDF({
         html,
@@ -47,7 +44,7 @@ export const deviceDocuments: Documents = {
         width: paper.widthPt,
         height: paper.heightPt,
         padding: 0,
-        bgColor: PAPER_WHITE,
+        bgColor: paperColour,
         shouldPrintBackgrounds: true,
       });
       // Android adds digits to the name. On iOS, a failed write shows only here.

@@ -4,7 +4,7 @@ import * as setup from 'domain/board/setup';
 import * as timing from 'domain/board/timing';
 import {undo} from 'domain/board/undo';
 
-export const RULES = {...timing, ...setup, undo};
+const RULES = {...timing, ...setup, undo};
 
 export const aPool = (overrides = {}) => ({
   id: 'pool',

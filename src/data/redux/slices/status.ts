@@ -8,7 +8,7 @@ interface Toast {
   values?: MessageValues;
 }
 
-export interface StorageProblem {
+interface StorageProblem {
   area: StorageArea;
   fault: StorageFault;
 }

@@ -45,6 +45,7 @@ function Tabs() {
         tabBarInactiveTintColor: colours.muted,
         tabBarStyle: styles.bar,
         tabBarLabelStyle: styles.label,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
       }}>
       <Tab.Screen

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-export interface Sample {
+interface Sample {
   dateMs: number;
   timeMs: number;
 }

@@ -10,7 +10,7 @@ import IconButton from 'components/IconButton';
 import Logo from 'components/Logo';
 import {useTranslator} from 'context/translator';
 
-import RunningBar from './RunningBar';
+import Footer from './Footer';
 import styles from './styles';
 
 interface Props {
@@ -48,8 +48,7 @@ function Screen({title, leading, actions, footer, testID, children}: Props) {
       />
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         {children}
-        {footer && <View style={styles.footer}>{footer}</View>}
-        <RunningBar />
+        <Footer>{footer}</Footer>
       </KeyboardAvoidingView>
     </Container>
   );

@@ -11,7 +11,10 @@ export default StyleSheet.create({
     width: '100%',
     maxWidth: breakpoints.expanded,
   },
+  footerPart: {flexGrow: 1, flexShrink: 1, minWidth: 240},
   footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.xs,
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.sm,

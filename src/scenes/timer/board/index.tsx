@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import {memo, useMemo} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import {shallowEqual, useDispatch} from 'react-redux';
 
@@ -29,10 +29,11 @@ function Board(openers: LaneOpeners) {
   const ticker = useMemo(() => createTicker(clock), [clock]);
   const laneNumbers = useAppSelector(selectVisibleLaneNumbers, shallowEqual);
   const hiddenCount = useAppSelector(selectPool).laneCount - laneNumbers.length;
+  const {fontScale} = useWindowDimensions();
   const [size, measure] = useMeasuredSize();
   const density = useMemo(
-    () => size && densityFor(size, laneNumbers.length),
-    [size, laneNumbers.length],
+    () => size && densityFor(size, laneNumbers.length, fontScale),
+    [size, laneNumbers.length, fontScale],
   );
   const drag = useLaneDrag(laneNumbers);
 

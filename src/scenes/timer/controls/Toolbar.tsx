@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import Redo from 'lucide-react-native/icons/redo-2';
 import {memo} from 'react';
 import {View} from 'react-native';
@@ -17,7 +18,8 @@ import UndoButton from './UndoButton';
 function Toolbar({sideways, onSave}: {sideways: boolean; onSave(): void}) {
   const {t} = useTranslator();
   const dispatch = useDispatch();
-  const isTraining = useAppSelector(selectEvent) === null;
+  const navigation = useNavigation();
+  const event = useAppSelector(selectEvent);
   const canRedo = useAppSelector(state => state.timer.undone.length > 0);
   const canRepeat = useAppSelector(state =>
     selectBoard(state).lanes.some(isStopped),
@@ -39,7 +41,16 @@ function Toolbar({sideways, onSave}: {sideways: boolean; onSave(): void}) {
         />
       </View>
       <View style={[styles.tools, !sideways && styles.sessionTools]}>
-        {isTraining && (
+        {event ? (
+          <BoardButton
+            trigger="press"
+            tone="plain"
+            fontSize={TOOL_FONT_SIZE}
+            label={event.name}
+            onTap={() => navigation.navigate('CompetitionSetup')}
+            style={styles.tool}
+          />
+        ) : (
           <BoardButton
             testID="next-repeat"
             trigger="lift"
@@ -56,7 +67,7 @@ function Toolbar({sideways, onSave}: {sideways: boolean; onSave(): void}) {
           trigger="press"
           tone="primary"
           fontSize={TOOL_FONT_SIZE}
-          label={t(isTraining ? 'timer.saveSession' : 'competition.results')}
+          label={t(event ? 'competition.results' : 'timer.saveSession')}
           disabled={!saveable}
           onTap={onSave}
           style={styles.tool}

@@ -40,7 +40,7 @@ function LaneFace({
     ({
       variant: 'label',
       numberOfLines: 1,
-      maxFontSizeMultiplier: density.maxTextScale,
+      allowFontScaling: false,
       style: {fontSize, lineHeight: fontSize * 1.2},
     }) as const;
   const draggable = {onLongPress, delayLongPress: LONG_PRESS_MS};

@@ -11,12 +11,13 @@ import {SESSION_TYPES} from 'domain/session';
 import SettingsButton from 'scenes/shared/SettingsButton';
 import {useSwimLabels} from 'scenes/shared/useSwimLabels';
 import {layout} from 'theme/layout';
+import {TIGHT_TEXT_SCALE} from 'theme/tokens';
 
 import PoolSheet from './PoolSheet';
 import useStyles from './styles';
 import {useTopBarViewModel} from './useTopBarViewModel';
 
-const ONE_LINE = {numberOfLines: 1, maxFontSizeMultiplier: 1.15};
+const ONE_LINE = {numberOfLines: 1, maxFontSizeMultiplier: TIGHT_TEXT_SCALE};
 
 function TopBar() {
   const styles = useStyles();

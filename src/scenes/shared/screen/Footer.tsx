@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Stopwatch from 'lucide-react-native/icons/timer';
-import {memo} from 'react';
+import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 
@@ -12,24 +12,29 @@ import {openTab} from 'scenes/navigation/routes';
 
 import styles from './styles';
 
-function RunningBar() {
+/** A screen's main action and the way back to running lanes, side by side where they fit. */
+function Footer({children}: {children: ReactNode}) {
   const {t} = useTranslator();
   const navigation = useNavigation();
   const running = useAppSelector(selectRunningLanes, shallowEqual);
-  if (running.count === 0) {
+  if (!children && running.count === 0) {
     return null;
   }
   return (
     <View style={styles.footer}>
-      <Button
-        testID="running-bar"
-        tone="start"
-        icon={Stopwatch}
-        label={t('timer.running', running)}
-        onPress={() => navigation.dispatch(openTab('Timer'))}
-      />
+      {children && <View style={styles.footerPart}>{children}</View>}
+      {running.count > 0 && (
+        <Button
+          style={styles.footerPart}
+          testID="running-bar"
+          tone="start"
+          icon={Stopwatch}
+          label={t('timer.running', running)}
+          onPress={() => navigation.dispatch(openTab('Timer'))}
+        />
+      )}
     </View>
   );
 }
 
-export default memo(RunningBar);
+export default memo(Footer);
