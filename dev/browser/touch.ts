@@ -1,6 +1,12 @@
-/** The reorderable list raises the row it lifts to this level. */
-const LIFTED_ROW = '[style*="z-index: 999;"]';
-const UNSCROLLABLE_ROW = '[style*="touch-action: none;"]';
+/** Rows that are lifted, being swiped, or in a list that doesn't scroll. */
+const ROWS_THAT_DONT_PAN = [
+  'z-index: 999;',
+  'translateX(-',
+  'touch-action: none;',
+]
+  .map(style => `[style*="${style}"]`)
+  .join();
+const GLIDE_FRAME_MS = 100;
 
 /** Stops Chromium from doing things with a finger that a phone app never sees. */
 export function makeTouchPhoneLike() {
@@ -11,12 +17,29 @@ export function makeTouchPhoneLike() {
     event => {
       if (
         event.cancelable &&
-        (event.target as Element).closest(`${LIFTED_ROW}, ${UNSCROLLABLE_ROW}`)
+        (event.target as Element).closest(ROWS_THAT_DONT_PAN)
       ) {
         event.preventDefault();
       }
     },
     {passive: false},
+  );
+  // The finger that stops a gliding list belongs to the list.
+  let scrolledAt = -Infinity;
+  document.addEventListener(
+    'scroll',
+    () => (scrolledAt = performance.now()),
+    true,
+  );
+  document.addEventListener('scrollend', () => (scrolledAt = -Infinity), true);
+  document.addEventListener(
+    'pointerdown',
+    event => {
+      if (event.isPrimary && performance.now() - scrolledAt < GLIDE_FRAME_MS) {
+        event.stopPropagation();
+      }
+    },
+    true,
   );
   document.addEventListener('contextmenu', event => {
     const isTyping = (event.target as Element).matches('input, textarea');

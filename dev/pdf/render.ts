@@ -7,7 +7,7 @@ const inches = (points: number) => `${points / 72}in`;
 /** Prints as a phone does, with no margins, and with scripts and network off. */
 export async function renderPdf(
   browser: Browser,
-  {html, paper}: Omit<PdfRequest, 'baseName'>,
+  {html, paper}: Pick<PdfRequest, 'html' | 'paper'>,
 ): Promise<Buffer> {
   const page = await browser.newPage({javaScriptEnabled: false, offline: true});
   try {

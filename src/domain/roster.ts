@@ -65,6 +65,14 @@ type Named = Pick<Student, 'firstName' | 'lastName'>;
 export const fullName = ({firstName, lastName}: Named) =>
   `${firstName} ${lastName}`;
 
+/** "Ana V." for Ana de la Vega. */
+export function shortName({firstName, lastName}: Named) {
+  const letters = [...lastName];
+  const initial =
+    letters.find(letter => letter !== letter.toLowerCase()) ?? letters[0];
+  return `${firstName} ${initial}.`;
+}
+
 /** Returns a search over the students, whose results are in name order. */
 export function indexByName(students: readonly Student[]) {
   const entries = sortBy(

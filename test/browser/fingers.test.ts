@@ -74,6 +74,16 @@ describe('every finger counts', () => {
     expect(await phone.role('status').count()).toBe(0);
   });
 
+  test('Undo works while another finger rests on Lap', async () => {
+    const {phone} = await running('/?lanes=2');
+    const resting = await phone.centreOf('lane-1-lap');
+    await phone.land([resting]);
+    await expectLapCounts(phone, [1]);
+    await phone.land([resting, await phone.centreOf('undo')]);
+    await phone.lift();
+    await expectTexts(phone.id('undo'), ['Undo general start']);
+  });
+
   test('a mouse, a keyboard and a screen reader each press once', async () => {
     const {phone} = await running('/?lanes=1');
     const lap = phone.id('lane-1-lap');
@@ -137,6 +147,17 @@ describe('where the lanes do not fit', () => {
       expect((await phone.centreOf('lane-8-lap')).y).toBeLessThan(y - 100),
     );
     await expectTexts(phone.id('undo'), ['Undo general start']);
+  });
+
+  test('three fingers still record three laps', async () => {
+    const {phone} = await running('/?lanes=12', {viewport: SMALL});
+    await phone.land(
+      await Promise.all(
+        [1, 3, 5].map(lane => phone.centreOf(`lane-${lane}-lap`)),
+      ),
+    );
+    await phone.lift();
+    await expectLapCounts(phone, [1, 1, 1]);
   });
 
   test('a tap still takes the instant of landing', async () => {

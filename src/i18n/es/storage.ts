@@ -5,13 +5,11 @@ export default {
   settings: 'los ajustes',
   entitlement: 'tu compra',
   history: 'algunas sesiones',
-  unreadable:
-    'No se pudieron leer los datos de %{what}; siguen intactos. Vuelve a abrir Lanetap.',
+  unreadable: 'No se pudo leer %{what}. Nada se ha borrado: reabre Lanetap.',
   damaged:
-    'Los datos de %{what} están dañados. No se han tocado y Lanetap sigue sin ellos.',
-  newer:
-    'Los datos de %{what} son de un Lanetap más reciente; siguen intactos. Actualiza la app.',
-  locked: 'Hasta entonces, sus cambios no se guardarán.',
+    'Hay datos dañados en %{what}. Se han apartado y Lanetap sigue sin ellos.',
+  newer: 'Un Lanetap más nuevo guardó %{what}. Nada se ha borrado: actualiza.',
+  locked: 'No se guardarán cambios.',
   unwritable:
     'El teléfono no puede guardar %{what}. No cierres Lanetap y libera espacio.',
 };

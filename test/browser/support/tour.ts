@@ -100,7 +100,7 @@ export async function tour(phone, language, look) {
     () => press('competition.individual', 'radio'),
   );
   await id('event-confirm').tap();
-  await swimFourSplits();
+  await visit('racing', swimFourSplits);
   await id('lane-3-stop').tap();
   await id('general-stop').tap();
   await visit('results', () => id('save-session').tap(), back);

@@ -23,7 +23,7 @@ const CONTENT_POLICY =
 export function sessionPdf(
   source: ExportSource,
   fontData: FontData,
-): Omit<PdfRequest, 'baseName'> {
+): Pick<PdfRequest, 'html' | 'paper'> {
   const {language, country} = source.translator.locale;
   const sheet = sheetOf(source);
   const paper = paperFor(country);

@@ -48,6 +48,9 @@ function Board(openers: LaneOpeners) {
             keyExtractor={keyOf}
             initialNumToRender={MAX_LANES}
             scrollEnabled={density.scrolls}
+            // A gliding list takes the next tap as its brake.
+            decelerationRate={0}
+            bounces={false}
             renderItem={({item}) => (
               <LaneRow {...openers} laneNumber={item} density={density} />
             )}

@@ -70,7 +70,7 @@ function Toolbar({sideways, onSave}: {sideways: boolean; onSave(): void}) {
           label={t(event ? 'competition.results' : 'timer.saveSession')}
           disabled={!saveable}
           onTap={onSave}
-          style={styles.tool}
+          style={event ? styles.results : styles.tool}
         />
       </View>
     </View>

@@ -10,5 +10,6 @@ export default StyleSheet.create({
   tools: {flexDirection: 'row', gap: spacing.xxs},
   toolsSideways: {flexDirection: 'column'},
   sessionTools: {width: '44%'},
+  results: {paddingHorizontal: spacing.xs},
   tool: {flex: 1, paddingHorizontal: spacing.xxs},
 });

@@ -9,6 +9,7 @@ import {
 import {keptIn, measuredMs, statusOf} from 'domain/board/lanes';
 import {entryOf} from 'domain/board/results';
 import {legStroke, RELAY_LEGS} from 'domain/relay';
+import {shortName} from 'domain/roster';
 import {lapsOf} from 'domain/splits';
 import {formatShortTime} from 'domain/time';
 import {useSwimLabels} from 'scenes/shared/useSwimLabels';
@@ -45,10 +46,7 @@ export function useLaneRowViewModel(laneNumber: number, density: Density) {
     mark,
     fullName,
     isAssigned: swimmerId !== null,
-    name:
-      swimmer && isCrowded
-        ? `${swimmer.firstName} ${[...swimmer.lastName][0]}.`
-        : fullName,
+    name: swimmer && isCrowded ? shortName(swimmer) : fullName,
     discipline,
     laps: lane.run ? lapsOf(measuredMs(lane.run)) : [],
     repeat:
