@@ -131,3 +131,17 @@ test('8 × 100 on six lanes, with a wrong Stop undone and a reload, saves as one
     expect.stringContaining('48 swims'),
   ]);
 });
+
+test('a swim is unchanged by summer time, a new time zone and a reload', async () => {
+  const phone = await open('/?lanes=1');
+  const moveTo = timezoneId =>
+    phone.cdp.send('Emulation.setTimezoneOverride', {timezoneId});
+  await moveTo('Europe/Madrid');
+  const justBeforeSummerTime = Date.UTC(2027, 2, 28, 0, 59, 30);
+  await phone.tapAt('general-start', justBeforeSummerTime);
+  await phone.tapAt('lane-1-lap', justBeforeSummerTime + 45_005);
+  await moveTo('Pacific/Auckland');
+  await phone.relaunch();
+  await phone.tapAt('lane-1-stop', justBeforeSummerTime + 92_005);
+  await expectTexts(phone.id('lane-1-laps'), ['01:32.00\n#2 47.00 · 45.00']);
+});

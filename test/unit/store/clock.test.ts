@@ -101,16 +101,6 @@ describe.each([HOUR, -HOUR])(
   },
 );
 
-test('a new time zone or summer time changes nothing', async () => {
-  const offset = jest
-    .spyOn(Date.prototype, 'getTimezoneOffset')
-    .mockReturnValue(-120);
-  clocks.pass(5000);
-  await relaunch();
-  await expectFinish(15_000);
-  offset.mockRestore();
-});
-
 describe('a reboot', () => {
   test.each([
     ['lower', 20_000],
