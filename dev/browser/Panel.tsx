@@ -1,10 +1,10 @@
 import {useEffect, useState, useSyncExternalStore} from 'react';
 
 import {formatTime} from 'domain/time';
-import {deviceStorage} from 'services/device/storage';
 import type {RunningNotice} from 'services/notifier';
 
 import {BILLING_MODES, type LocalBilling} from '../localBilling';
+import {startOver} from './startOver';
 import {noticeTapListeners, tray} from './systemTray';
 
 function Notification({title, lanes, sinceWallMs}: RunningNotice) {
@@ -20,16 +20,6 @@ function Notification({title, lanes, sinceWallMs}: RunningNotice) {
       {title} · {lanes} · {formatTime(nowMs - sinceWallMs).slice(0, -3)}
     </button>
   );
-}
-
-async function startOver(address: string) {
-  // eslint-disable-next-line no-alert -- this is the browser's page, not the app
-  if (confirm('This erases what the preview has stored. Go on?')) {
-    await deviceStorage.removeMany(await deviceStorage.getAllKeys());
-    // Removal resolves before it commits; a read waits behind it.
-    await deviceStorage.getAllKeys();
-    location.assign(address);
-  }
 }
 
 export default function Panel({billing}: {billing: LocalBilling}) {

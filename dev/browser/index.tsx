@@ -10,6 +10,7 @@ import {seedScene} from '../demo/scene';
 import {createLocalBilling} from '../localBilling';
 import Panel from './Panel';
 import {createBrowserServices} from './services';
+import {eraseIfAsked} from './startOver';
 import {makeTouchPhoneLike} from './touch';
 
 const query = new URLSearchParams(location.search);
@@ -21,6 +22,7 @@ sessionStorage.frame = query.get('frame') ?? sessionStorage.frame;
 document.body.classList.toggle('framed', sessionStorage.frame !== '0');
 makeTouchPhoneLike();
 
+await eraseIfAsked();
 await Promise.all([
   seedScene(deviceStorage, billing, Object.fromEntries(query)),
   ...Object.values(fonts).map(family => document.fonts.load(`1em ${family}`)),
