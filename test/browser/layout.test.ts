@@ -71,5 +71,6 @@ test('nothing moves as laps come, lanes stop and repeats begin', async () => {
   expect(await phone.clockOf(1)).toBe('1:06:40.00');
   expect(await places()).toEqual(idle);
   await phone.id('next-repeat').tap();
+  await phone.text('R2 · 1:06:40.00').waitFor();
   expect(await places()).toEqual(idle);
 });

@@ -18,6 +18,9 @@ test('in any room, rows stay tappable, fit unless they scroll, and never grow wi
         expect(
           Math.min(density.rowHeight, density.stopWidth),
         ).toBeGreaterThanOrEqual(44);
+        expect(
+          1.2 * (density.nameSize + 2 * density.detailSize),
+        ).toBeLessThanOrEqual(density.rowHeight);
         expect(density.digitSize).toBeGreaterThanOrEqual(17);
         expect(density.pitch * lanes > size.height).toBe(density.scrolls);
         expect(

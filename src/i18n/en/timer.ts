@@ -13,6 +13,7 @@ export default {
   nextRepeat: 'Next repeat',
   saveSession: 'Save session',
   repeatAndPrevious: 'R%{repeat} last %{previous}',
+  repeatAndPreviousShort: 'R%{repeat} · %{previous}',
   setUpLane: 'Lane %{lane}: %{student}, %{discipline}. Change',
   applyToAll: 'All lanes',
   moveUp: 'Move lane up',

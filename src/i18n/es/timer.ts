@@ -13,6 +13,7 @@ export default {
   nextRepeat: 'Siguiente repetición',
   saveSession: 'Guardar sesión',
   repeatAndPrevious: 'R%{repeat} ant. %{previous}',
+  repeatAndPreviousShort: 'R%{repeat} · %{previous}',
   setUpLane: 'Carril %{lane}: %{student}, %{discipline}. Cambiar',
   applyToAll: 'A todos',
   moveUp: 'Subir carril',

@@ -3,6 +3,8 @@ import {breakpoints, spacing, TOUCH} from 'theme/tokens';
 
 /** The width of "00:00.00" in Nunito Black, in ems. */
 const CLOCK_EMS = 4.2;
+/** The height of a name, a discipline and a repeat, in ems of the name. */
+const THREE_LINES_EMS = 3.25;
 const AVERAGE_CHARACTER_EMS = 0.54;
 const MIN_PITCH = TOUCH + 1;
 const SCROLLING_PITCH = TOUCH + spacing.xxs;
@@ -56,7 +58,9 @@ export function densityFor(
     Math.max(1, rowHeight / STACKED_FROM),
   );
   const textRoom = Math.min(rowHeight, width / 4) * (isCompact ? 0.18 : 0.28);
-  const nameSize = Math.round(clamp(14, textRoom, 24) * textScale);
+  const nameSize = Math.round(
+    Math.min(clamp(14, textRoom, 24) * textScale, rowHeight / THREE_LINES_EMS),
+  );
   const detailSize = Math.round(nameSize * 0.8);
   const clockHeight = rowHeight - (stacked ? Math.round(nameSize * 1.4) : 0);
   const clockWidth = stacked

@@ -29,7 +29,7 @@ function GeneralButtons({
   );
   const shared = {
     trigger: 'landing',
-    fontSize: height > 72 ? 26 : 18,
+    fontSize: height > (sideways ? 56 : 72) ? 26 : 18,
     style: layout.fill,
   } as const;
   return (

@@ -40,6 +40,17 @@ export function useLaneRowViewModel(laneNumber: number, density: Density) {
   const isCrowded =
     fullName.length + besideName > charactersThatFit(nameWidth, nameSize);
 
+  function repeatLine(previousMs: number) {
+    const values = {
+      repeat: kept.length + 1,
+      previous: previousMark + formatShortTime(previousMs),
+    };
+    const full = t('timer.repeatAndPrevious', values);
+    return full.length > charactersThatFit(nameWidth, detailSize)
+      ? t('timer.repeatAndPreviousShort', values)
+      : full;
+  }
+
   return {
     run: lane.run,
     status: statusOf(lane),
@@ -50,12 +61,6 @@ export function useLaneRowViewModel(laneNumber: number, density: Density) {
     discipline,
     laps: lane.run ? lapsOf(measuredMs(lane.run)) : [],
     repeat:
-      previous &&
-      t('timer.repeatAndPrevious', {
-        repeat: kept.length + 1,
-        previous:
-          previousMark +
-          formatShortTime(previous.stopEpochMs - previous.startEpochMs),
-      }),
+      previous && repeatLine(previous.stopEpochMs - previous.startEpochMs),
   };
 }
