@@ -89,6 +89,33 @@ test.each(['beforeWrite', 'afterWrite'])(
   },
 );
 
+test('a failed save that landed and could not be withdrawn is not doubled by the retry', async () => {
+  const {device, app, included} = await readyToSave();
+  failOn(device, 'afterWrite', isSession);
+  failOn(
+    device,
+    'beforeWrite',
+    keys => isSession(keys) && device.disk.values.has(keys[0]),
+  );
+  await app.save();
+
+  device.disk.beforeWrite = device.disk.afterWrite = () => {};
+  await app.save();
+  await expectSavedOnce(device, included);
+});
+
+test('a failed save that landed does not replace times corrected since', async () => {
+  const {device, app} = await readyToSave();
+  failOn(device, 'afterWrite', isSession);
+  await app.save();
+  await app.tap('undo');
+  await app.tap('generalStop', 0, 5000);
+
+  const reopened = await launchStore(device);
+  expect(reopened.swims().at(-1).cumulativeMs).toEqual([35_000]);
+  expect(reopened.sessions()).toEqual([]);
+});
+
 test('a double tap on Save saves once', async () => {
   const {device, app, included} = await readyToSave();
   await Promise.all([app.save(), app.save()]);

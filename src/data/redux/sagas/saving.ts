@@ -10,7 +10,7 @@ import {
 } from 'data/redux/persistence/sessionStorage';
 import {createRequest, serve} from 'data/redux/requests';
 import {historyActions} from 'data/redux/slices/history';
-import {timerActions} from 'data/redux/slices/timer';
+import {timerActions, type PendingSave} from 'data/redux/slices/timer';
 import {canSave} from 'domain/board/lanes';
 import {
   firstStartMs,
@@ -60,14 +60,23 @@ function* save(
   const swimIds = pending.map(({swim}) => swim.id);
   const pendingSave = {storageKeys: sessionKeys(session), swimIds};
 
-  // A write that reported failure may have landed, and would now be doubled.
+  // A write that reports failure may have landed. Left there, it would be
+  // doubled by a retry, or take the place of a time corrected since.
+  const withdraw = ({storageKeys}: PendingSave) =>
+    call(() => storage.removeMany(storageKeys));
+
   if (failedSave?.swimIds.every(id => swimIds.includes(id))) {
-    yield call(() => storage.removeMany(failedSave.storageKeys));
+    yield withdraw(failedSave);
   }
   yield put(timerActions.saveBegun(pendingSave));
   yield call(persistence.flush);
   yield call(persistence.written, 'timer');
-  yield call(writeSession, storage, session);
+  try {
+    yield call(writeSession, storage, session);
+  } catch (error) {
+    yield withdraw(pendingSave);
+    throw error;
+  }
   yield put(historyActions.stored(session));
   return {sessionId: session.id};
 }
