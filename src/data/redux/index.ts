@@ -21,9 +21,9 @@ export function createAppStore(
 ) {
   const writes = new Map<string, () => Promise<void>>();
 
-  function persist<State extends object>(
+  function persist<Stored extends object, State extends Stored>(
     reducer: Reducer<State>,
-    format: SliceFormat<State>,
+    format: SliceFormat<Stored>,
   ) {
     const {area} = format;
     const storage = createSliceStorage(services.storage, format, {

@@ -9,9 +9,9 @@ import {settingsSlice} from './slices/settings';
 import {statusSlice} from './slices/status';
 import {timerSlice} from './slices/timer';
 
-type Persist = <State extends object>(
+type Persist = <Stored extends object, State extends Stored>(
   reducer: Reducer<State>,
-  format: formats.SliceFormat<State>,
+  format: formats.SliceFormat<Stored>,
 ) => Reducer<State>;
 
 export const createRootReducer = (persist: Persist) =>

@@ -55,6 +55,15 @@ test('data in format 1 opens whole', async () => {
   });
 });
 
+test('a launch does not write back the lists that it has just read', async () => {
+  const device = await fakeDevice('students=6');
+  device.disk.writes.length = 0;
+  await launchStore(device);
+  expect(new Set(device.disk.writes.flatMap(Object.keys))).toEqual(
+    new Set(['timer', 'settings', 'entitlement']),
+  );
+});
+
 test('a tap is written without waiting for any timer, and costs the same with any history', async () => {
   const written = [];
   for (const scene of ['students=6', 'students=500&sessions=1000']) {

@@ -13,11 +13,13 @@ export interface SliceFormat<State> {
   keys: string[];
   /** One part per key. A part that is the same object as before isn't rewritten. */
   split(state: State): unknown[];
-  join(parts: unknown[]): Partial<State>;
+  join(parts: unknown[]): State;
 }
 
 /** Kept repeats have keys of their own, so a tap writes only the live lanes. */
-export const timerFormat: SliceFormat<TimerState> = {
+export const timerFormat: SliceFormat<
+  Pick<TimerState, 'board' | 'anchor' | 'pendingSave'>
+> = {
   area: 'timer',
   keys: [
     'timer',

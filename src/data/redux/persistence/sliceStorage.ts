@@ -27,7 +27,7 @@ export function createSliceStorage<State>(
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   /** Damaged values stay where they are, and the slice goes on under `key~1`. */
-  async function read(generation: number): Promise<Partial<State> | undefined> {
+  async function read(generation: number): Promise<State | undefined> {
     const keys = format.keys.map(key =>
       generation === 0 ? key : `${key}~${generation}`,
     );
@@ -43,6 +43,7 @@ export function createSliceStorage<State>(
     const opened = unseal(texts, format.join);
     if ('value' in opened) {
       writableKeys = keys;
+      written = format.split(opened.value);
       return opened.value;
     }
     if (opened.fault === 'damaged') {
