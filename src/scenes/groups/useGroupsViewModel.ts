@@ -6,7 +6,7 @@ import {editedOrNew} from 'data/redux/records';
 import {selectGroups, selectStudents} from 'data/redux/selectors';
 import {rosterActions} from 'data/redux/slices/roster';
 import {groupInput, MAX_GROUPS, type Group} from 'domain/roster';
-import {useEditor} from 'scenes/shared/useEditor';
+import {useEditor} from 'scenes/shared/records-screen/useEditor';
 import {GROUP_COLOURS} from 'theme/palettes';
 
 export function useGroupsViewModel() {
@@ -37,9 +37,6 @@ export function useGroupsViewModel() {
         dispatch(rosterActions.saveGroup(editedOrNew(editor.record, values)));
       },
     },
-    remove({id}: Group) {
-      dispatch(rosterActions.removeGroup(id));
-      editor.close();
-    },
+    remove: ({id}: Group) => dispatch(rosterActions.removeGroup(id)),
   };
 }

@@ -11,7 +11,7 @@ import {
 import {FIRST_POOL, poolsActions} from 'data/redux/slices/pools';
 import {MAX_POOLS, poolInput, type Pool} from 'domain/pool';
 import type {MessageKey} from 'i18n';
-import {useEditor} from 'scenes/shared/useEditor';
+import {useEditor} from 'scenes/shared/records-screen/useEditor';
 
 export function usePoolsViewModel() {
   const {t} = useTranslator();
@@ -53,9 +53,6 @@ export function usePoolsViewModel() {
       },
     },
     undeletableBecause: whyUndeletable(),
-    remove({id}: Pool) {
-      dispatch(poolsActions.remove(id));
-      editor.close();
-    },
+    remove: ({id}: Pool) => dispatch(poolsActions.remove(id)),
   };
 }
