@@ -1,5 +1,5 @@
 import {RELAY_LEGS} from 'domain/relay';
-import type {Session, SessionText, Swim} from 'domain/session';
+import type {Session, Swim} from 'domain/session';
 
 import {
   hasRepeatedId,
@@ -66,6 +66,9 @@ export const pendingSwims = (board: Board): PendingSwim[] =>
 
 export const isIncluded = ({run}: PendingSwim) => !run.leftOut;
 
+export const includedSwims = (pending: readonly PendingSwim[]) =>
+  pending.filter(isIncluded).map(({swim}) => swim);
+
 export function judgeSwim(
   board: Board,
   {
@@ -89,16 +92,13 @@ export const hasStudentInTwoLanes = ({lanes}: Board) =>
 
 export function sessionOf(
   board: Board,
-  details: SessionText & Pick<Session, 'id' | 'startedAt' | 'createdAt'>,
+  details: Omit<Session, 'pool' | 'event'>,
 ): Session {
   const {id, name, lengthM} = board.pool;
   return {
     ...details,
     pool: {id, name, lengthM},
     event: board.event,
-    swims: pendingSwims(board)
-      .filter(isIncluded)
-      .map(({swim}) => swim),
   };
 }
 

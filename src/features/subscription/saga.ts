@@ -8,9 +8,8 @@ import {
   type Environment,
 } from 'data/redux/sagas/environment';
 import {entitlementActions} from 'data/redux/slices/entitlement';
-import {timerActions} from 'data/redux/slices/timer';
+import {holdsTimes, timerActions} from 'data/redux/slices/timer';
 import {within} from 'data/redux/timeout';
-import {hasUnsavedTimes} from 'domain/board/lanes';
 import {grantsPro} from 'domain/entitlement';
 import type {Billing, Product, PurchaseOutcome} from 'services/billing';
 
@@ -49,13 +48,12 @@ export function* subscriptionSaga({
 
   /** A race that has begun is never touched, and neither is one that Undo could bring back. */
   function* leaveLapsedCompetition(): SagaIterator {
-    const {
-      timer: {board, undone},
-      entitlement,
-    } = yield* currentState();
-    const isUnused =
-      !hasUnsavedTimes(board) && board.steps.length + undone.length === 0;
-    if (board.event && isUnused && !grantsPro(entitlement, clocks.wallMs())) {
+    const {timer, entitlement} = yield* currentState();
+    if (
+      timer.board.event &&
+      !holdsTimes(timer) &&
+      !grantsPro(entitlement, clocks.wallMs())
+    ) {
       yield put(timerActions.setEvent({event: null}));
     }
   }

@@ -15,6 +15,7 @@ import {canSave} from 'domain/board/lanes';
 import {
   firstStartMs,
   hasStudentInTwoLanes,
+  includedSwims,
   isIncluded,
   pendingSwims,
   sessionOf,
@@ -56,6 +57,7 @@ function* save(
     ...text,
     startedAt: toDate(firstStartMs(pending)),
     createdAt: toDate(clock.now()),
+    swims: includedSwims(pending),
   });
   const swimIds = pending.map(({swim}) => swim.id);
   const pendingSave = {storageKeys: sessionKeys(session), swimIds};

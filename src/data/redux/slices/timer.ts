@@ -42,6 +42,10 @@ const initialState: TimerState = {
 /** The rules copy for themselves, and are far quicker on the plain board than on a draft. */
 const plainBoard = (state: TimerState) => original(state)?.board ?? state.board;
 
+/** On the board, or where Undo or Redo could bring them back from. */
+export const holdsTimes = ({board, undone}: TimerState) =>
+  hasUnsavedTimes(board) || board.steps.length + undone.length > 0;
+
 function apply(state: TimerState, outcome: Outcome) {
   if (typeof outcome === 'string') {
     state.refusal = outcome;
@@ -90,11 +94,8 @@ export const timerSlice = createSlice({
       state.board = state.undone.pop() ?? state.board;
     },
     clockAnchored(state, {payload}: PayloadAction<AnchorChange>) {
-      const board = plainBoard(state);
-      const mayBeSpanned =
-        hasUnsavedTimes(board) || board.steps.length + state.undone.length > 0;
       state.anchor = payload.anchor;
-      if (payload.estimatedAfterMs !== null && mayBeSpanned) {
+      if (payload.estimatedAfterMs !== null && holdsTimes(state)) {
         for (const {estimatedAfterMs} of [state.board, ...state.undone]) {
           estimatedAfterMs.push(payload.estimatedAfterMs);
         }
