@@ -9,6 +9,12 @@ export interface RankedSwim {
   gapMs: number | null;
 }
 
+export const unranked = (swim: Swim): RankedSwim => ({
+  swim,
+  place: null,
+  gapMs: null,
+});
+
 /** Fastest first, equal times sharing a place; then DNF, then DQ. */
 export function rankSwims(swims: readonly Swim[]): RankedSwim[] {
   const ordered = [...swims].sort(
@@ -25,7 +31,7 @@ export function rankSwims(swims: readonly Swim[]): RankedSwim[] {
           place: times.indexOf(totalMs(swim)) + 1,
           gapMs: totalMs(swim) - Math.min(...times),
         }
-      : {swim, place: null, gapMs: null},
+      : unranked(swim),
   );
 }
 
@@ -35,9 +41,9 @@ export interface PodiumStep {
   swims: Swim[];
 }
 
-/** The steps that somebody stands on: a tie for first leaves no second. */
+/** The steps that somebody stands on, left to right: a tie for first leaves no second. */
 export const podiumOf = (ranked: readonly RankedSwim[]): PodiumStep[] =>
-  ([1, 2, 3] as const).flatMap(place => {
+  ([2, 1, 3] as const).flatMap(place => {
     const swims = ranked
       .filter(row => row.place === place)
       .map(row => row.swim);

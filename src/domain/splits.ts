@@ -51,6 +51,9 @@ export function splitsOf(swim: Swim, poolLengthM: number): Split[] {
 export const totalMs = (swim: Swim) =>
   truncateToHundredths(swim.cumulativeMs.at(-1) ?? 0);
 
+/** A lone split is just the final time. */
+export const hasSplits = (swim: Swim) => swim.cumulativeMs.length > 1;
+
 export const isFinished = (swim: Swim) => swim.status === 'finished';
 
 export const pacePer100Ms = (swim: Swim) =>

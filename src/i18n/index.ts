@@ -37,8 +37,6 @@ export function createTranslator(locale: DeviceLocale) {
   return {
     locale,
     t,
-    /** "7 Jan" */
-    formatDay: formatter('D MMM'),
     /** "7 Jan 2027" */
     formatDate: formatter('D MMM YYYY'),
     /** "7 January 2027" */

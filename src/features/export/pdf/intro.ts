@@ -1,6 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 
 import type {RaceEvent} from 'domain/session';
+import {dotted} from 'i18n/swimLabels';
 
 import {line, paragraph, row, space, stack} from './boxes';
 import {repeatedHeading} from './headings';
@@ -39,10 +40,10 @@ const eventText = ({headline, labels}: Sheet, event: RaceEvent) =>
 function facts(sheet: Sheet) {
   const {session, labels, translator, t} = sheet;
   const {startedAt, pool, event, swims} = session;
-  const extent = [
+  const extent = dotted(
     t('swim.swims', {count: swims.length}),
     t('swim.lanes', {count: uniqBy(swims, 'laneNumber').length}),
-  ].join(' · ');
+  );
 
   return row(
     [

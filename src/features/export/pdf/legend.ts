@@ -1,11 +1,11 @@
 import compact from 'lodash/compact';
 
 import {isSet} from 'domain/sets';
+import {hasSplits} from 'domain/splits';
 
 import {line, row, stack, type Box, type Tone} from './boxes';
 import {markedFastest} from './marks';
 import type {Sheet} from './sheet';
-import {hasSplits} from './splitGrid';
 
 const meaning = (text: string) => line(text, 'label', 'muted');
 

@@ -1,5 +1,6 @@
 import {BRAND_NAME} from 'assets/logo';
 import {sessionType} from 'domain/session';
+import {dotted} from 'i18n/swimLabels';
 
 import {line, paragraph, row, stack, type Box} from './boxes';
 import {laneRope, wordmark} from './brand';
@@ -47,7 +48,7 @@ function folio({session, translator, t}: Sheet, page: number, pages: number) {
   ];
   return row(
     [
-      line(imprint.join(' · '), 'small', 'deep'),
+      line(dotted(...imprint), 'small', 'deep'),
       line(t('document.page', {page, pages}), 'small'),
     ],
     {className: 'spread ruled-above', heightPt: 15},

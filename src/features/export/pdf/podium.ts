@@ -1,10 +1,9 @@
 import chunk from 'lodash/chunk';
-import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
 import {podiumOf, type PodiumStep, type RankedSwim} from 'domain/ranking';
 import type {Swim} from 'domain/session';
-import {timeFrom} from 'i18n/swimLabels';
+import {dotted, timeFrom} from 'i18n/swimLabels';
 
 import {line, paragraph, row, space, stack, type Box} from './boxes';
 import {entrantName, placeDisc} from './marks';
@@ -13,7 +12,6 @@ import {CONTENT_WIDTH_PT} from './paper';
 import type {Sheet} from './sheet';
 
 const STEP_HEIGHT_PT = {1: 48, 2: 37.5, 3: 28.5};
-const LEFT_TO_RIGHT = [2, 1, 3];
 const MOST_ABREAST = 3;
 const WIDEST_SPOT_PT = CONTENT_WIDTH_PT / 3;
 const TALLEST_TEAM_PT = 45;
@@ -23,9 +21,7 @@ const abreast = ({swims}: PodiumStep) => Math.min(swims.length, MOST_ABREAST);
 
 /** A relay's swimmers, two to a line. Long names are left to the table below. */
 function teamLines({labels}: Sheet, {team}: Swim, widthPt: number): Box[] {
-  const pairs = chunk(team.map(labels.student), 2).map(pair =>
-    pair.join(' · '),
-  );
+  const pairs = chunk(team.map(labels.student), 2).map(pair => dotted(...pair));
   const lines = pairs.map(pair => paragraph(pair, 'fine', 'muted', widthPt));
   return sumBy(lines, 'heightPt') <= TALLEST_TEAM_PT ? lines : [];
 }
@@ -66,9 +62,7 @@ function step(sheet: Sheet, shown: PodiumStep, spotPt: number): Box {
 
 /** Nothing when nobody has a place. */
 export function podium(sheet: Sheet, ranked: readonly RankedSwim[]): Block[] {
-  const steps = sortBy(podiumOf(ranked), ({place}) =>
-    LEFT_TO_RIGHT.indexOf(place),
-  );
+  const steps = podiumOf(ranked);
   if (steps.length === 0) {
     return [];
   }

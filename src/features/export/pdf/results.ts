@@ -1,7 +1,7 @@
-import compact from 'lodash/compact';
-
-import {rankSwims, type RankedSwim} from 'domain/ranking';
+import {rankSwims, unranked, type RankedSwim} from 'domain/ranking';
+import {hasSplits} from 'domain/splits';
 import type {MessageKey} from 'i18n';
+import {dotted} from 'i18n/swimLabels';
 
 import {stack} from './boxes';
 import {sectionHeading} from './headings';
@@ -15,7 +15,7 @@ import {
 import {podium} from './podium';
 import {resultColumns} from './resultColumns';
 import type {Sheet} from './sheet';
-import {hasSplits, splitGrid} from './splitGrid';
+import {splitGrid} from './splitGrid';
 import {AFTER_TIMES, table} from './table';
 
 const hasDetail = ({swim}: RankedSwim) =>
@@ -35,13 +35,11 @@ export function results(
     labels,
     t,
   } = sheet;
-  const rows = event
-    ? rankSwims(swims)
-    : swims.map(swim => ({swim, place: null, gapMs: null}));
+  const rows = event ? rankSwims(swims) : swims.map(unranked);
   const {columnHeads, plainRow, leadRow} = table(resultColumns(sheet));
   const heading = (name: MessageKey, hint?: string) =>
     sectionHeading(t, {
-      title: compact([t(name), event && labels.discipline(event)]).join(' · '),
+      title: dotted(t(name), event && labels.discipline(event)),
       hint,
       columnHeads,
     });

@@ -2,7 +2,7 @@ import chunk from 'lodash/chunk';
 
 import type {Swim} from 'domain/session';
 import {setRowsOf, type SetRow} from 'domain/sets';
-import {pacePer100Ms} from 'domain/splits';
+import {hasSplits, pacePer100Ms} from 'domain/splits';
 import {formatShortTime} from 'domain/time';
 
 import {line, row, stack} from './boxes';
@@ -18,12 +18,7 @@ import {
 import {CONTENT_WIDTH_PT} from './paper';
 import {repeatLabeller} from './setTable';
 import type {Sheet} from './sheet';
-import {
-  hasSplits,
-  SPLIT_WIDTH_PT,
-  splitGrid,
-  SPLITS_PER_ROW,
-} from './splitGrid';
+import {SPLIT_WIDTH_PT, splitGrid, SPLITS_PER_ROW} from './splitGrid';
 import {AFTER_TIMES, INSET_PT} from './table';
 
 const NAME_WIDTH_PT = 330;

@@ -17,9 +17,6 @@ const TIME_WIDTH_PT = SPLIT_WIDTH_PT - 4;
 const MARKED_TIME_WIDTH_PT = TIME_WIDTH_PT - FASTEST_MARK_PT;
 const SWIMMER_WIDTH_PT = CELLS_WIDTH_PT / RELAY_LEGS - 2;
 
-/** A lone split is the final time, which is printed already. */
-export const hasSplits = (swim: Swim) => swim.cumulativeMs.length > 1;
-
 const times = (
   {labels}: Sheet,
   {number, cumulativeMs, lapMs, isFastest}: Split,

@@ -10,7 +10,6 @@ import {MEDALS} from 'theme/palettes';
 
 import useStyles from './styles';
 
-const LEFT_TO_RIGHT = [2, 1, 3];
 const STEP_HEIGHT = {1: 76, 2: 58, 3: 44};
 
 function Podium({steps}: {steps: readonly PodiumStep[]}) {
@@ -19,9 +18,7 @@ function Podium({steps}: {steps: readonly PodiumStep[]}) {
   const labels = useSwimLabels();
   return (
     <View style={styles.podium}>
-      {LEFT_TO_RIGHT.flatMap(place =>
-        steps.filter(step => step.place === place),
-      ).map(({place, swims}) => (
+      {steps.map(({place, swims}) => (
         <View
           key={place}
           style={styles.podiumColumn}

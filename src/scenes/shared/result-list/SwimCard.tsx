@@ -6,7 +6,7 @@ import Text from 'components/Text';
 import {usePalette} from 'context/palette';
 import {useTranslator} from 'context/translator';
 import type {RankedSwim} from 'domain/ranking';
-import {splitsOf} from 'domain/splits';
+import {hasSplits, isFinished, splitsOf} from 'domain/splits';
 import {formatShortTime} from 'domain/time';
 import {dotted} from 'i18n/swimLabels';
 import {useSwimLabels} from 'scenes/shared/useSwimLabels';
@@ -49,7 +49,7 @@ function SwimCard({
         {place !== null && (
           <Badge testID="place" label={String(place)} solid={solids.primary} />
         )}
-        {swim.status !== 'finished' && (
+        {!isFinished(swim) && (
           <Badge label={t(`swim.${swim.status}`)} solid={solids.stop} />
         )}
         <View style={styles.summary}>
@@ -74,7 +74,7 @@ function SwimCard({
       {isRelay ? (
         <RelayLegs splits={splits} style={swim.style} />
       ) : (
-        splits.length > 1 && <SplitGrid splits={splits} />
+        hasSplits(swim) && <SplitGrid splits={splits} />
       )}
     </View>
   );

@@ -3,7 +3,7 @@ import {FlatList, View} from 'react-native';
 
 import Text from 'components/Text';
 import {useTranslator} from 'context/translator';
-import {podiumOf, rankSwims, type RankedSwim} from 'domain/ranking';
+import {podiumOf, rankSwims, unranked, type RankedSwim} from 'domain/ranking';
 import type {Session, Swim} from 'domain/session';
 import {isSet, setRowsOf, type SetRow} from 'domain/sets';
 import {layout} from 'theme/layout';
@@ -25,8 +25,6 @@ interface Props {
 
 /** About a screenful of splits, so that a long race opens as quickly as a short one. */
 const SPLITS_PER_BATCH = 30;
-
-const unranked = (swim: Swim) => ({swim, place: null, gapMs: null});
 
 function arrange(swims: Swim[], isCompetition: boolean) {
   if (isCompetition) {
